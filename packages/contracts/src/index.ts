@@ -1,0 +1,2 @@
+export type * from './api.generated';
+export { limits } from './limits.generated';
