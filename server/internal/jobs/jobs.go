@@ -1,0 +1,114 @@
+// Package jobs runs background jobs on River, whose queue is in PostgreSQL.
+package jobs
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/riverqueue/river"
+	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+
+	"quintet/server/internal/queue"
+)
+
+// The queues. Jobs that wait for a model have their own, so that they never delay the others.
+const (
+	DefaultQueue = river.QueueDefault
+	ModelQueue   = "model"
+)
+
+const (
+	defaultWorkerCount = 8
+	modelWorkerCount   = 4
+	jobTimeout         = 10 * time.Minute
+	rescueDelay        = jobTimeout + time.Minute
+	// River's default of 1 s would delay a job that is inserted just after another.
+	fetchPollInterval = 100 * time.Millisecond
+	fetchCooldown     = 10 * time.Millisecond
+)
+
+// Handler runs one kind of job.
+type Handler[T queue.Job] struct {
+	// Queue is DefaultQueue if empty.
+	Queue string
+	// MaxAttempts is River's default of 25 if zero. Attempt n is retried after n^4 seconds.
+	MaxAttempts int
+	Run         func(ctx context.Context, job T) error
+	// OnFailure, if set, is called after the last attempt has failed.
+	OnFailure func(ctx context.Context, job T) error
+}
+
+// Runner enqueues and runs jobs. Register every handler before Run.
+type Runner struct {
+	client        *river.Client[pgx.Tx]
+	workers       *river.Workers
+	insertOptions map[string]*river.InsertOpts
+}
+
+// NewRunner returns a Runner without handlers.
+func NewRunner(pool *pgxpool.Pool, logger *slog.Logger) (*Runner, error) {
+	workers := river.NewWorkers()
+	client, err := river.NewClient(riverpgxv5.New(pool), &river.Config{
+		FetchCooldown:        fetchCooldown,
+		FetchPollInterval:    fetchPollInterval,
+		JobTimeout:           jobTimeout,
+		Logger:               logger,
+		RescueStuckJobsAfter: rescueDelay,
+		Workers:              workers,
+		Queues: map[string]river.QueueConfig{
+			DefaultQueue: {MaxWorkers: defaultWorkerCount},
+			ModelQueue:   {MaxWorkers: modelWorkerCount},
+		},
+	})
+	if err != nil {
+		return nil, fmt.Errorf("create job client: %w", err)
+	}
+	return &Runner{client: client, workers: workers, insertOptions: map[string]*river.InsertOpts{}}, nil
+}
+
+// Register sets the handler for jobs of type T.
+func Register[T queue.Job](runner *Runner, handler Handler[T]) {
+	var job T
+	runner.insertOptions[job.Kind()] = &river.InsertOpts{Queue: handler.Queue, MaxAttempts: handler.MaxAttempts}
+	river.AddWorker(runner.workers, river.WorkFunc(func(ctx context.Context, row *river.Job[T]) error {
+		err := handler.Run(ctx, row.Args)
+		if err == nil || row.Attempt < row.MaxAttempts || handler.OnFailure == nil {
+			return err
+		}
+		return errors.Join(err, handler.OnFailure(context.WithoutCancel(ctx), row.Args))
+	}))
+}
+
+// Schedule enqueues job at start-up and then once per interval, from one instance only.
+func (r *Runner) Schedule(job queue.Job, interval time.Duration) {
+	r.client.PeriodicJobs().Add(river.NewPeriodicJob(
+		river.PeriodicInterval(interval),
+		func() (river.JobArgs, *river.InsertOpts) { return job, r.insertOptions[job.Kind()] },
+		&river.PeriodicJobOpts{RunOnStart: true},
+	))
+}
+
+// Enqueue implements queue.Enqueuer.
+func (r *Runner) Enqueue(ctx context.Context, tx pgx.Tx, job queue.Job) error {
+	if _, err := r.client.InsertTx(ctx, tx, job, r.insertOptions[job.Kind()]); err != nil {
+		return fmt.Errorf("enqueue %s job: %w", job.Kind(), err)
+	}
+	return nil
+}
+
+// Run works on jobs until ctx is cancelled. Jobs that are cancelled with it are retried later.
+func (r *Runner) Run(ctx context.Context) error {
+	if err := r.client.Start(ctx); err != nil {
+		if ctx.Err() != nil {
+			return nil
+		}
+		return fmt.Errorf("start job client: %w", err)
+	}
+	<-r.client.Stopped()
+	return nil
+}

@@ -1,0 +1,32 @@
+// Package pinned keeps the required modules in go.mod until their packages import them.
+package pinned
+
+import (
+	_ "github.com/caarlos0/env/v11"
+	_ "github.com/clipperhouse/uax29/v2/sentences"
+	_ "github.com/emersion/go-smtp"
+	_ "github.com/gabriel-vasile/mimetype"
+	_ "github.com/getkin/kin-openapi/openapi3"
+	_ "github.com/gin-gonic/gin"
+	_ "github.com/golang-jwt/jwt/v5"
+	_ "github.com/golang-migrate/migrate/v4/database/pgx/v5"
+	_ "github.com/golang-migrate/migrate/v4/source/iofs"
+	_ "github.com/google/uuid"
+	_ "github.com/jackc/pgx/v5/pgxpool"
+	_ "github.com/klippa-app/go-pdfium/webassembly"
+	_ "github.com/kovidgoyal/imaging"
+	_ "github.com/oapi-codegen/gin-middleware"
+	_ "github.com/oapi-codegen/runtime"
+	_ "github.com/prometheus/client_golang/prometheus/promhttp"
+	_ "github.com/riverqueue/river"
+	_ "github.com/riverqueue/river/riverdriver/riverpgxv5"
+	_ "github.com/sashabaranov/go-openai"
+	_ "github.com/sethvargo/go-limiter/memorystore"
+	_ "github.com/stretchr/testify/require"
+	_ "github.com/wneessen/go-mail"
+	_ "github.com/zishang520/socket.io/servers/socket/v3"
+	_ "go.uber.org/goleak"
+	_ "golang.org/x/sync/errgroup"
+	_ "golang.org/x/text/encoding/unicode"
+	_ "pgregory.net/rapid"
+)

@@ -1,0 +1,22 @@
+// Package storage defines the layout of STORAGE_DIR.
+package storage
+
+import (
+	"path/filepath"
+
+	"github.com/google/uuid"
+)
+
+// Directory is the path of STORAGE_DIR.
+type Directory string
+
+// GetHuddlePath returns a path in the directory that holds every file of a huddle.
+// No element may come from user input.
+func (d Directory) GetHuddlePath(huddleID uuid.UUID, elements ...string) string {
+	return filepath.Join(d.GetHuddlesPath(), huddleID.String(), filepath.Join(elements...))
+}
+
+// GetHuddlesPath returns the parent of the huddles' directories.
+func (d Directory) GetHuddlesPath() string {
+	return filepath.Join(string(d), "huddles")
+}
