@@ -5,6 +5,6 @@ import (
 	"quintet/server/internal/panel"
 )
 
-func wirePanel(_ *core, _ panel.PanelModel, _ *attachment.Service) *panel.Service {
-	return &panel.Service{}
+func wirePanel(_ *core, model panel.PanelModel, _ *attachment.Service) *panel.Service {
+	return &panel.Service{Model: model}
 }

@@ -5,6 +5,7 @@ import (
 	"context"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"quintet/server/internal/huddle"
 )
@@ -32,4 +33,20 @@ type TurnSink interface {
 }
 
 // Service generates advisor turns, titles and summaries.
-type Service struct{}
+type Service struct {
+	Model PanelModel
+}
+
+// GenerateTurn chooses the next advisor and streams the turn into sink.
+func (s *Service) GenerateTurn(_ context.Context, _ TurnRequest, _ TurnSink) error {
+	return ErrModelUnavailable
+}
+
+// WaitUntilReady returns at once if the model is loaded, and otherwise loads it.
+func (s *Service) WaitUntilReady(ctx context.Context) error { return s.Model.WaitUntilReady(ctx) }
+
+// SupportsVision reports whether advisors can see images.
+func (s *Service) SupportsVision(ctx context.Context) bool { return s.Model.SupportsVision(ctx) }
+
+// EnqueueSummaries queues the summaries of a huddle that ends in tx.
+func (s *Service) EnqueueSummaries(_ context.Context, _ pgx.Tx, _ uuid.UUID) error { return nil }

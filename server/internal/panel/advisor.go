@@ -1,0 +1,35 @@
+package panel
+
+import (
+	"slices"
+
+	"quintet/server/internal/huddle"
+)
+
+// Advisor is one member of the panel. Its persona is in prompts/personas, under its ID.
+type Advisor struct {
+	ID     huddle.Speaker
+	Name   string
+	Stance string
+	Order  int
+}
+
+var advisors = []Advisor{
+	{ID: huddle.Skeptic, Name: "Vera", Stance: "Tests what you take for granted", Order: 1},
+	{ID: huddle.Builder, Name: "Theo", Stance: "Turns ideas into small experiments", Order: 2},
+	{ID: huddle.Strategist, Name: "Marcus", Stance: "Looks at the long game and the trade-offs", Order: 3},
+	{ID: huddle.Humanist, Name: "Nadia", Stance: "Speaks for the people involved", Order: 4},
+	{ID: huddle.Explorer, Name: "Juno", Stance: "Finds the option nobody listed", Order: 5},
+}
+
+// Advisors returns the five advisors in panel order.
+func Advisors() []Advisor { return slices.Clone(advisors) }
+
+// GetAdvisor returns the advisor with the given id, and false for the user or an unknown id.
+func GetAdvisor(id huddle.Speaker) (Advisor, bool) {
+	index := slices.IndexFunc(advisors, func(advisor Advisor) bool { return advisor.ID == id })
+	if index < 0 {
+		return Advisor{}, false
+	}
+	return advisors[index], true
+}
