@@ -9,7 +9,6 @@ export type TabParams = {
 };
 
 export type StackParams = {
-  SignIn: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   NewHuddle: { topic?: string; goal?: Goal } | undefined;
   LiveHuddle: { huddleId: string };
