@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../theme/theme';
+import { layout, radius, space } from '../theme/tokens';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface SegmentedControlProps<Value extends string> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onValueChange: (value: Value) => void;
+}
+
+/** Segments wrap to further rows when their labels do not fit in one. */
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onValueChange,
+}: SegmentedControlProps<Value>) {
+  const { colors, isDark } = useTheme();
+  const selectedStyle = { backgroundColor: isDark ? colors.background : colors.surface };
+
+  return (
+    <View
+      role="tablist"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors.surfaceRaised }]}
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onValueChange(option.value)}
+            style={[styles.segment, isSelected && selectedStyle]}
+          >
+            <Text variant="smallStrong" color={isSelected ? 'text' : 'textMuted'}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', flexWrap: 'wrap', padding: 3, borderRadius: radius.md },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: layout.touchTarget,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.md - 3,
+  },
+});

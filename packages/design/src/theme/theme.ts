@@ -1,0 +1,26 @@
+import { useColorScheme } from 'react-native';
+import { mixColors } from './color';
+import { darkColors, lightColors, type ColorName, type Colors } from './tokens';
+
+export interface Theme {
+  isDark: boolean;
+  colors: Colors;
+  /** An opaque background on which text in the colour `name` stays readable. */
+  getTint: (name: ColorName) => string;
+}
+
+export const darkTheme: Theme = {
+  isDark: true,
+  colors: darkColors,
+  getTint: name => mixColors(darkColors[name], darkColors.surface, 0.16),
+};
+
+export const lightTheme: Theme = {
+  isDark: false,
+  colors: lightColors,
+  getTint: name => mixColors(lightColors[name], lightColors.surface, 0.125),
+};
+
+export function useTheme(): Theme {
+  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+}
