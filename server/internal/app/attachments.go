@@ -2,6 +2,6 @@ package app
 
 import "quintet/server/internal/attachment"
 
-func wireAttachments(_ *core) *attachment.Service {
-	return &attachment.Service{}
+func wireAttachments(c *core) *attachment.Service {
+	return attachment.NewService(c.pool, c.storage, c.clock, c.logger)
 }

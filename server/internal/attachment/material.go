@@ -1,4 +1,3 @@
-// Package attachment stores the files of a huddle and selects their content for the panel.
 package attachment
 
 import "github.com/google/uuid"
@@ -47,6 +46,3 @@ type Image struct {
 	MIMEType   string
 	Data       []byte
 }
-
-// Service stores attachments.
-type Service struct{}
