@@ -26,6 +26,9 @@ export interface FileStorage {
 
 export type FileSource = 'photos' | 'camera' | 'documents';
 
+/** Keeps the small print of a photographed page legible, at about 1 MB a photo. */
+export const IMAGE_COMPRESSION = { maxEdgePx: 2560, quality: 0.8 } as const;
+
 export class FileAccessDeniedError extends Error {}
 
 export interface FilePicker {

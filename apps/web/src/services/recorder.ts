@@ -1,0 +1,57 @@
+import type { AudioRecorder, RecordedChunk } from '@quintet/mobile/src/services';
+import { createTaskQueue } from '@quintet/mobile/src/services/taskQueue';
+import { saveDurableFile } from './files';
+import { openMicrophone, type Microphone } from './microphone';
+
+const BITS_PER_SECOND = 32_000;
+
+type FinishChunk = () => Promise<RecordedChunk>;
+
+// A time slice of one MediaRecorder cannot be decoded alone, so each chunk has its own recorder.
+function startChunk(stream: MediaStream): FinishChunk {
+  const recorder = new MediaRecorder(stream, { audioBitsPerSecond: BITS_PER_SECOND });
+  const recording = new Promise<Blob>(resolve => {
+    recorder.ondataavailable = event => resolve(event.data);
+  });
+  const startedAt = performance.now();
+  recorder.start();
+
+  return async () => {
+    const durationMs = Math.round(performance.now() - startedAt);
+    recorder.stop();
+    const blob = await recording;
+    const extension = /\/(\w+)/.exec(blob.type)?.[1] ?? 'webm';
+    return { file: await saveDurableFile(blob, `chunk.${extension}`), durationMs };
+  };
+}
+
+export function createRecorder(): AudioRecorder {
+  const enqueueTask = createTaskQueue();
+  let microphone: Microphone | null = null;
+  let finishChunk: FinishChunk | null = null;
+
+  return {
+    start: onLevel =>
+      enqueueTask(async () => {
+        if (microphone) throw new Error('start was called while recording');
+        microphone = await openMicrophone(onLevel);
+        finishChunk = startChunk(microphone.stream);
+      }),
+    cutChunk: () =>
+      enqueueTask(() => {
+        if (!microphone || !finishChunk) throw new Error('cutChunk was called before start');
+        const finishPreviousChunk = finishChunk;
+        // The next recorder starts first, so that no sample falls between the two files.
+        finishChunk = microphone.stream.active ? startChunk(microphone.stream) : null;
+        return finishPreviousChunk();
+      }),
+    stop: () =>
+      enqueueTask(() => {
+        const chunk = finishChunk?.() ?? Promise.resolve(null);
+        microphone?.close();
+        microphone = null;
+        finishChunk = null;
+        return chunk;
+      }),
+  };
+}
