@@ -1,14 +1,10 @@
 package huddle
 
 import (
-	"context"
-	"fmt"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
-
-	"quintet/server/internal/postgres"
 )
 
 // Speaker is the user or an advisor's id.
@@ -57,16 +53,45 @@ type Turn struct {
 	CreatedAt    time.Time
 }
 
-const turnColumns = `id, huddle_id, round_id, sequence, speaker, text, segments, played_segment_count,
-	status, is_complete, is_last_in_round, source, reply_to_turn_id, asked_advisor_id, attachment_id, created_at`
+// Play records that playback of the first segmentCount segments has started. It never goes back.
+func (t *Turn) Play(segmentCount int) {
+	t.PlayedSegmentCount = max(t.PlayedSegmentCount, min(segmentCount, len(t.Segments)))
+	t.Text = strings.Join(t.Segments[:t.PlayedSegmentCount], " ")
+	t.updateStatus()
+}
 
-// ListTranscript returns the played and pending turns after afterSequence, in order. Sequences start at 1.
-func ListTranscript(ctx context.Context, db postgres.Querier, huddleID uuid.UUID, afterSequence int) ([]Turn, error) {
-	rows, _ := db.Query(ctx, `SELECT `+turnColumns+` FROM turns
-		WHERE huddle_id = $1 AND sequence > $2 AND status <> 'discarded' ORDER BY sequence`, huddleID, afterSequence)
-	turns, err := pgx.CollectRows(rows, pgx.RowToStructByName[Turn])
-	if err != nil {
-		return nil, fmt.Errorf("list transcript of huddle %s: %w", huddleID, err)
+// Complete records that no further segment will arrive.
+func (t *Turn) Complete() {
+	t.IsComplete = true
+	t.updateStatus()
+}
+
+// Discard cuts the turn to its played segments, which makes its status final.
+func (t *Turn) Discard() {
+	t.Segments = t.Segments[:t.PlayedSegmentCount]
+	t.Complete()
+}
+
+func (t *Turn) updateStatus() {
+	switch {
+	case !t.IsComplete || t.PlayedSegmentCount < len(t.Segments):
+		t.Status = TurnPending
+	case len(t.Segments) == 0:
+		t.Status = TurnDiscarded
+	default:
+		t.Status = TurnPlayed
 	}
-	return turns, nil
+}
+
+// Progress is a comparable summary of everything that can change in a turn.
+type Progress struct {
+	Status             TurnStatus
+	SegmentCount       int
+	PlayedSegmentCount int
+	IsComplete         bool
+}
+
+// GetProgress returns the turn's Progress.
+func (t Turn) GetProgress() Progress {
+	return Progress{t.Status, len(t.Segments), t.PlayedSegmentCount, t.IsComplete}
 }
