@@ -10,3 +10,17 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
+
+// iOS calls onDismiss once a modal is gone. The preset's mock never does.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { createElement, useEffect, useRef } = jest.requireActual('react');
+  function Modal(props) {
+    const wasVisible = useRef(props.visible);
+    useEffect(() => {
+      if (wasVisible.current && !props.visible) props.onDismiss?.();
+      wasVisible.current = props.visible;
+    });
+    return props.visible === false ? null : createElement('Modal', props);
+  }
+  return { __esModule: true, default: Modal };
+});
