@@ -1,5 +1,5 @@
 /** The icons that the app may use. The web client's icon font holds only these glyphs. */
-export const iconNames = [
+export const ICON_NAMES = [
   'access-point',
   'account-outline',
   'account-question-outline',
@@ -116,4 +116,4 @@ export const iconNames = [
   'wifi-off',
 ] as const;
 
-export type IconName = (typeof iconNames)[number];
+export type IconName = (typeof ICON_NAMES)[number];

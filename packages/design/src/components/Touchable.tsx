@@ -69,6 +69,6 @@ export function Touchable({
 }
 
 const styles = StyleSheet.create({
-  base: { outlineOffset: 2, userSelect: 'none' },
+  base: { outlineOffset: 2 },
   highlight: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
 });
