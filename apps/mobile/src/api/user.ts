@@ -59,3 +59,21 @@ export function useUserEvents() {
     );
   });
 }
+
+/** Closes the socket first, or the server closing it would look like a revocation from elsewhere. */
+function useSessionEndingMutation(method: 'post' | 'delete', url: string) {
+  const { http, socket } = useApi();
+  return useMutation({
+    mutationFn: () => http.request({ method, url }),
+    onMutate: () => socket.disconnect(),
+    onError: () => socket.connect(),
+  });
+}
+
+export function useRevokeToken() {
+  return useSessionEndingMutation('post', '/auth/sign-out');
+}
+
+export function useDeleteUser() {
+  return useSessionEndingMutation('delete', '/me');
+}

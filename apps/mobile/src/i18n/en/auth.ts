@@ -1,1 +1,17 @@
-export const auth = {} as const;
+export const auth = {
+  headline: 'Think out loud with five advisors.',
+  purpose: 'Bring an idea or a hard problem. They challenge you, and each other. You decide.',
+  email: 'Email address',
+  signIn: 'Sign in',
+  failed: 'Sign-in failed, try again',
+  accountDeleted: 'Your account has been deleted.',
+  codeTitle: 'Check your email',
+  codeSent: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+  code: '6-digit code',
+  codeIncomplete: 'Enter all 6 digits',
+  continue: 'Continue',
+  changeEmail: 'Use a different email',
+  resend: 'Send a new code',
+  resendIn: 'Send a new code in {{seconds}} s',
+  resent: 'A new code is on its way.',
+} as const;

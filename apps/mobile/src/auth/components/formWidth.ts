@@ -1,0 +1,1 @@
+export const FORM_WIDTH = 440;
