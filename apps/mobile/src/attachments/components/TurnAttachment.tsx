@@ -1,0 +1,40 @@
+import { Card, Icon, radius, Skeleton, SkeletonGroup, space, Text } from '@quintet/design';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAttachment } from '../hooks/useAttachment';
+import { AttachmentCard } from './AttachmentCard';
+
+interface TurnAttachmentProps {
+  huddleId: string;
+  attachmentId: string;
+}
+
+/** The transcript entry of a shared file. */
+export function TurnAttachment({ huddleId, attachmentId }: TurnAttachmentProps) {
+  const { t } = useTranslation();
+  const state = useAttachment(huddleId, attachmentId);
+
+  if (state.status === 'found')
+    return <AttachmentCard attachment={state.attachment} hasCover style={styles.entry} />;
+  if (state.status === 'loading') {
+    return (
+      <SkeletonGroup label={t('common.loading')} style={styles.entry}>
+        <Skeleton height={70} borderRadius={radius.md} />
+      </SkeletonGroup>
+    );
+  }
+  return (
+    <Card style={[styles.entry, styles.missing]}>
+      <Icon name="paperclip" color="textMuted" size={18} />
+      <Text variant="meta" color="textMuted" style={styles.message}>
+        {t(`attachments.${state.status}`)}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { alignSelf: 'flex-end', width: 264, maxWidth: '100%' },
+  missing: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.md },
+  message: { flex: 1 },
+});
