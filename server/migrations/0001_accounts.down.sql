@@ -1,1 +1,1 @@
-DROP TABLE device_sessions, users;
+DROP TABLE rate_limits, glasses_codes, sign_in_codes, device_sessions, users;

@@ -17,3 +17,23 @@ CREATE TABLE device_sessions (
     last_seen_at timestamptz NOT NULL
 );
 CREATE INDEX device_sessions_user_id ON device_sessions (user_id);
+
+CREATE TABLE sign_in_codes (
+    email         text PRIMARY KEY,
+    code_hash     bytea NOT NULL,
+    attempt_count integer NOT NULL DEFAULT 0,
+    expires_at    timestamptz NOT NULL
+);
+
+CREATE TABLE glasses_codes (
+    user_id    uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+    code_hash  bytea NOT NULL UNIQUE,
+    expires_at timestamptz NOT NULL
+);
+
+-- Fixed-window counters that every instance shares.
+CREATE TABLE rate_limits (
+    key_hash      bytea PRIMARY KEY,
+    request_count integer NOT NULL,
+    expires_at    timestamptz NOT NULL
+);

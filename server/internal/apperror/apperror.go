@@ -45,13 +45,27 @@ const (
 type Error struct {
 	Code    Code
 	Message string
+	// Cause is for the log only.
+	Cause error
 }
 
-func (e *Error) Error() string { return e.Message }
+func (e *Error) Error() string {
+	if e.Cause == nil {
+		return e.Message
+	}
+	return e.Message + ": " + e.Cause.Error()
+}
+
+func (e *Error) Unwrap() error { return e.Cause }
 
 // New returns an Error with a formatted message.
 func New(code Code, format string, args ...any) error {
 	return &Error{Code: code, Message: fmt.Sprintf(format, args...)}
+}
+
+// Wrap returns an Error whose cause the client does not see.
+func Wrap(cause error, code Code, message string) error {
+	return &Error{Code: code, Message: message, Cause: cause}
 }
 
 // GetCode returns the code of the Error in err's chain, Internal for any other error, and "" for nil.

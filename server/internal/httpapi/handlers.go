@@ -2,7 +2,9 @@
 package httpapi
 
 import (
-	"context"
+	"sync/atomic"
+
+	"github.com/jackc/pgx/v5/pgxpool"
 
 	"quintet/server/api"
 	"quintet/server/internal/attachment"
@@ -19,17 +21,18 @@ type Handlers struct {
 	api.StrictServerInterface
 
 	Attachments *attachment.Service
+	Auth        *auth.Service
 	Clock       clock.Clock
 	Credits     *credit.Service
 	Live        *live.Service
 	Panel       *panel.Service
-	Speech      *speech.Service
+	Pool        *pgxpool.Pool
+	Transcription *speech.TranscriptionService
+	Voices *speech.VoiceService
+
+	// HasPaymentVerifier is reported as the purchases capability.
+	HasPaymentVerifier bool
+	// IsDraining fails the readiness check from the start of a shutdown.
+	IsDraining *atomic.Bool
 }
 
-type sessionKey struct{}
-
-// getSession returns the caller of a route that requires a token.
-func getSession(ctx context.Context) auth.Session {
-	session, _ := ctx.Value(sessionKey{}).(auth.Session)
-	return session
-}

@@ -16,15 +16,17 @@ import (
 	"quintet/server/internal/queue"
 )
 
-// The queues. Jobs that wait for a model have their own, so that they never delay the others.
+// The queues. Jobs that wait for a model or a transcriber have their own, so that they never delay the others.
 const (
 	DefaultQueue = river.QueueDefault
 	ModelQueue   = "model"
+	SpeechQueue  = "speech"
 )
 
 const (
 	defaultWorkerCount = 8
 	modelWorkerCount   = 4
+	speechWorkerCount  = 8
 	jobTimeout         = 10 * time.Minute
 	rescueDelay        = jobTimeout + time.Minute
 	// River's default of 1 s would delay a job that is inserted just after another.
@@ -36,8 +38,10 @@ const (
 type Handler[T queue.Job] struct {
 	// Queue is DefaultQueue if empty.
 	Queue string
-	// MaxAttempts is River's default of 25 if zero. Attempt n is retried after n^4 seconds.
+	// MaxAttempts is River's default of 25 if zero.
 	MaxAttempts int
+	// RetryDelay is the time between attempts. If zero, attempt n is retried after n^4 seconds.
+	RetryDelay time.Duration
 	Run         func(ctx context.Context, job T) error
 	// OnFailure, if set, is called after the last attempt has failed.
 	OnFailure func(ctx context.Context, job T) error
@@ -63,6 +67,7 @@ func NewRunner(pool *pgxpool.Pool, logger *slog.Logger) (*Runner, error) {
 		Queues: map[string]river.QueueConfig{
 			DefaultQueue: {MaxWorkers: defaultWorkerCount},
 			ModelQueue:   {MaxWorkers: modelWorkerCount},
+			SpeechQueue:  {MaxWorkers: speechWorkerCount},
 		},
 	})
 	if err != nil {
@@ -75,13 +80,27 @@ func NewRunner(pool *pgxpool.Pool, logger *slog.Logger) (*Runner, error) {
 func Register[T queue.Job](runner *Runner, handler Handler[T]) {
 	var job T
 	runner.insertOptions[job.Kind()] = &river.InsertOpts{Queue: handler.Queue, MaxAttempts: handler.MaxAttempts}
-	river.AddWorker(runner.workers, river.WorkFunc(func(ctx context.Context, row *river.Job[T]) error {
-		err := handler.Run(ctx, row.Args)
-		if err == nil || row.Attempt < row.MaxAttempts || handler.OnFailure == nil {
-			return err
-		}
-		return errors.Join(err, handler.OnFailure(context.WithoutCancel(ctx), row.Args))
-	}))
+	river.AddWorker(runner.workers, &worker[T]{handler: handler})
+}
+
+type worker[T queue.Job] struct {
+	river.WorkerDefaults[T]
+	handler Handler[T]
+}
+
+func (w *worker[T]) Work(ctx context.Context, row *river.Job[T]) error {
+	err := w.handler.Run(ctx, row.Args)
+	if err == nil || row.Attempt < row.MaxAttempts || w.handler.OnFailure == nil {
+		return err
+	}
+	return errors.Join(err, w.handler.OnFailure(context.WithoutCancel(ctx), row.Args))
+}
+
+func (w *worker[T]) NextRetry(row *river.Job[T]) time.Time {
+	if w.handler.RetryDelay == 0 {
+		return w.WorkerDefaults.NextRetry(row)
+	}
+	return time.Now().Add(w.handler.RetryDelay)
 }
 
 // Schedule enqueues job at start-up and then once per interval, from one instance only.

@@ -2,6 +2,7 @@
 package metrics
 
 import (
+	"strconv"
 	"time"
 
 	"github.com/prometheus/client_golang/prometheus"
@@ -34,4 +35,15 @@ var stageDuration = promauto.NewHistogramVec(prometheus.HistogramOpts{
 // ObserveStage records the duration of one stage.
 func ObserveStage(stage Stage, duration time.Duration) {
 	stageDuration.WithLabelValues(string(stage)).Observe(duration.Seconds())
+}
+
+var requestDuration = promauto.NewHistogramVec(prometheus.HistogramOpts{
+	Name:    "quintet_http_request_duration_seconds",
+	Help:    "Duration of HTTP requests by method and route pattern, and by status.",
+	Buckets: prometheus.ExponentialBucketsRange(0.001, 30, 16),
+}, []string{"route", "status"})
+
+// ObserveRequest records one HTTP request. route must be a pattern, never a client's path.
+func ObserveRequest(route string, status int, duration time.Duration) {
+	requestDuration.WithLabelValues(route, strconv.Itoa(status)).Observe(duration.Seconds())
 }

@@ -2,6 +2,8 @@
 package storage
 
 import (
+	"fmt"
+	"os"
 	"path/filepath"
 
 	"github.com/google/uuid"
@@ -9,6 +11,15 @@ import (
 
 // Directory is the path of STORAGE_DIR.
 type Directory string
+
+// Open creates the directory at path if it is missing.
+func Open(path string) (Directory, error) {
+	directory := Directory(path)
+	if err := os.MkdirAll(directory.GetHuddlesPath(), 0o700); err != nil {
+		return "", fmt.Errorf("create STORAGE_DIR: %w", err)
+	}
+	return directory, nil
+}
 
 // GetHuddlePath returns a path in the directory that holds every file of a huddle.
 // No element may come from user input.
