@@ -9,13 +9,17 @@ export interface RequestOptions {
  * Sends JSON and returns the parsed response. Rejects on a status of 400 or above.
  * Uses node:http, because the React Native preset replaces fetch.
  */
-export function sendRequest<T>(method: string, url: string, options: RequestOptions = {}): Promise<T> {
+export function sendRequest<T>(
+  method: string,
+  url: string,
+  options: RequestOptions = {}
+): Promise<T> {
   const headers = {
     'Content-Type': 'application/json',
     ...(options.token ? { Authorization: `Bearer ${options.token}` } : {}),
   };
   return new Promise((resolve, reject) => {
-    const outgoing = request(url, { method, headers, agent: false }, (response) => {
+    const outgoing = request(url, { method, headers, agent: false }, response => {
       const chunks: Buffer[] = [];
       response.on('data', (chunk: Buffer) => chunks.push(chunk));
       response.on('error', reject);

@@ -128,11 +128,11 @@ async function spawnServer({ purchases, speech, vision, webDirectory = '' }: Tes
     `-web-directory=${webDirectory}`,
   ];
   const child = spawn(TEST_SERVER_BINARY, flags, { stdio: ['pipe', 'pipe', 'inherit'] });
-  const exit = new Promise<number | null>((resolve) => child.once('close', resolve));
+  const exit = new Promise<number | null>(resolve => child.once('close', resolve));
   const url = await new Promise<string>((resolve, reject) => {
     createInterface({ input: child.stdout }).once('line', resolve);
     child.once('error', reject);
-    void exit.then((status) => reject(new Error(`test server exited with status ${status}`)));
+    void exit.then(status => reject(new Error(`test server exited with status ${status}`)));
   });
 
   async function stop(): Promise<void> {

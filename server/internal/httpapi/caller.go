@@ -42,13 +42,14 @@ type callerIdentifier struct {
 }
 
 func (i callerIdentifier) identifyCaller(c *gin.Context, route *routers.Route) error {
+	ctx := c.Request.Context()
 	requirements := route.Spec.Security
 	if route.Operation.Security != nil {
 		requirements = *route.Operation.Security
 	}
 	if len(requirements) == 0 {
 		address, _ := netip.ParseAddr(c.ClientIP())
-		c.Set(clientKey{}, address)
+		c.Request = c.Request.WithContext(context.WithValue(ctx, clientKey{}, address))
 		return nil
 	}
 
@@ -56,12 +57,11 @@ func (i callerIdentifier) identifyCaller(c *gin.Context, route *routers.Route) e
 	if _, ok := requirements[0][glassesSecurityScheme]; ok {
 		authenticate = i.auth.AuthenticateGlasses
 	}
-	ctx := c.Request.Context()
 	session, err := authenticate(ctx, getBearerToken(c))
 	if err != nil {
 		return err
 	}
-	c.Set(sessionKey{}, session)
+	c.Request = c.Request.WithContext(context.WithValue(ctx, sessionKey{}, session))
 
 	_, _, _, isAllowed, err := i.userRequests.Take(ctx, session.UserID.String())
 	if err == nil && !isAllowed {

@@ -20,19 +20,18 @@ import (
 type Handlers struct {
 	api.StrictServerInterface
 
-	Attachments *attachment.Service
-	Auth        *auth.Service
-	Clock       clock.Clock
-	Credits     *credit.Service
-	Live        *live.Service
-	Panel       *panel.Service
-	Pool        *pgxpool.Pool
+	Attachments   *attachment.Service
+	Auth          *auth.Service
+	Clock         clock.Clock
+	Credits       *credit.Service
+	Live          *live.Service
+	Panel         *panel.Service
+	Pool          *pgxpool.Pool
 	Transcription *speech.TranscriptionService
-	Voices *speech.VoiceService
+	Voices        *speech.VoiceService
 
 	// HasPaymentVerifier is reported as the purchases capability.
 	HasPaymentVerifier bool
 	// IsDraining fails the readiness check from the start of a shutdown.
 	IsDraining *atomic.Bool
 }
-
