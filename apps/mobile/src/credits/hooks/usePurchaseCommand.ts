@@ -19,6 +19,11 @@ export function setPurchaseOutcome(outcome: PurchaseOutcome | null) {
   usePurchaseOutcome.setState(outcome, true);
 }
 
+/** An unconfirmed payment stays on screen, and is retried, until the server answers. */
+export function dismissPurchaseOutcome() {
+  if (usePurchaseOutcome.getState()?.name !== 'unconfirmed') setPurchaseOutcome(null);
+}
+
 function runCommand(context: PurchaseContext, command: PurchaseCommand) {
   switch (command.name) {
     case 'buy':

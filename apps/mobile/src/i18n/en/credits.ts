@@ -1,7 +1,6 @@
 export const credits = {
   title: 'Credits',
   balance: {
-    label: 'Balance: {{balance}}',
     summary_zero: 'credits · 1 credit is 1 minute',
     summary_one: 'credit · about {{time}}',
     summary_other: 'credits · about {{time}}',
@@ -35,7 +34,7 @@ export const credits = {
     title_one: '{{count}} credit added',
     title_other: '{{count}} credits added',
     message: 'Your new balance is {{balance}}.',
-    continue: 'Back to your huddle',
+    continue: 'Continue',
   },
   history: {
     title: 'History',
@@ -45,7 +44,5 @@ export const credits = {
     purchase: '{{count}}-credit pack',
     deletedHuddle: 'Deleted huddle',
     refund: 'Refund',
-    addedLabel: '{{credits}} added',
-    usedLabel: '{{credits}} used',
   },
 } as const;

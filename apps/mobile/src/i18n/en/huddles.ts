@@ -1,15 +1,13 @@
 export const huddles = {
   title: 'Huddles',
-  balanceLabel: '{{balance}}. Open Credits',
   carAudio: 'Car Audio',
   offlineNotice: 'You can read what is saved on this device.',
+  notCached: { title: 'Not saved on this device', message: 'It loads when you are back online.' },
   search: {
     label: 'Search huddles',
     clear: 'Clear search',
-    noResultsTitle: 'No huddles match “{{query}}”',
-    noResultsMessage: 'Search looks through titles and transcripts. Try other words.',
-    offlineTitle: 'No saved title matches “{{query}}”',
-    offlineMessage: 'Reconnect to search transcripts too.',
+    noResults: { title: 'No huddles match “{{query}}”', message: 'Search looks through titles and transcripts. Try other words.' },
+    noCachedResults: { title: 'No saved title matches “{{query}}”', message: 'Reconnect to search transcripts too.' },
   },
   status: { active: 'Active', paused: 'Paused', ended: 'Ended' },
   devices: {
@@ -30,9 +28,9 @@ export const huddles = {
     startersTitle: 'Or start from one of these',
   },
   starters: {
-    pitch: { title: 'Poke holes in my pitch', topic: 'Poke holes in my pitch' },
-    negotiation: { title: 'Prepare me for a negotiation', topic: 'Prepare me for a negotiation' },
-    idea: { title: 'Help me understand a hard idea', topic: 'Help me understand a hard idea' },
+    pitch: 'Poke holes in my pitch',
+    negotiation: 'Prepare me for a negotiation',
+    idea: 'Help me understand a hard idea',
   },
   goals: {
     explore: { name: 'Explore', hint: 'The panel opens the topic up and looks for new angles.' },

@@ -1,0 +1,36 @@
+import { limits } from '@quintet/contracts';
+import { IconButton, TextField } from '@quintet/design';
+import { useTranslation } from 'react-i18next';
+
+interface SearchFieldProps {
+  text: string;
+  onTextChange: (text: string) => void;
+}
+
+export function SearchField({ text, onTextChange }: SearchFieldProps) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={t('huddles.search.label')}
+      placeholder={t('huddles.search.label')}
+      isLabelHidden
+      icon="magnify"
+      value={text}
+      maxLength={limits.SearchQuery.maxLength}
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="search"
+      onChangeText={onTextChange}
+      trailing={
+        text !== '' && (
+          <IconButton
+            icon="close"
+            color="textMuted"
+            label={t('huddles.search.clear')}
+            onPress={() => onTextChange('')}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,130 @@
+import {
+  Banner,
+  Button,
+  EmptyState,
+  IconButton,
+  Screen,
+  ScreenHeader,
+  layout,
+  space,
+  useIsLargeText,
+  useIsWide,
+} from '@quintet/design';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { getFailureCode } from '../api/apiError';
+import { useIsOnline } from '../api/useIsOnline';
+import { BalanceChip } from '../credits/components/BalanceChip';
+import { FirstHuddlePrompt } from '../huddles/components/FirstHuddlePrompt';
+import { HuddleDialogs } from '../huddles/components/HuddleDialogs';
+import { HuddleListSkeleton } from '../huddles/components/HuddleListSkeleton';
+import { HuddleRow } from '../huddles/components/HuddleRow';
+import { OfflineBanner } from '../huddles/components/OfflineBanner';
+import { QueryFallback } from '../huddles/components/QueryFallback';
+import { SearchField } from '../huddles/components/SearchField';
+import { useHuddleDialog } from '../huddles/hooks/useHuddleDialog';
+import { useHuddleSearch } from '../huddles/hooks/useHuddleSearch';
+import { useNow } from '../huddles/hooks/useNow';
+import { usePagedListProps } from '../huddles/hooks/usePagedListProps';
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const isWide = useIsWide();
+  const isLargeText = useIsLargeText();
+  const now = useNow();
+  const [searchText, setSearchText] = useState('');
+  const { query, list, huddles } = useHuddleSearch(searchText);
+  const pagedListProps = usePagedListProps(list);
+  const { dialog, setDialog, openDialog } = useHuddleDialog();
+  const hasNoHuddles = query === '' && huddles?.length === 0 && !list.hasNextPage;
+
+  const shortcuts = (
+    <View style={styles.shortcuts}>
+      {!hasNoHuddles && (
+        <IconButton
+          icon="car-outline"
+          color="textSecondary"
+          label={t('huddles.carAudio')}
+          onPress={() => navigation.navigate('CarAudio')}
+        />
+      )}
+      <BalanceChip />
+    </View>
+  );
+
+  function renderEmptyList() {
+    if (hasNoHuddles) return <FirstHuddlePrompt />;
+    if (!huddles || list.isPlaceholderData || query === '') {
+      const skeleton = <HuddleListSkeleton />;
+      return <QueryFallback query={list} errorTitle={t('huddles.loadFailed')} skeleton={skeleton} />;
+    }
+    const state = isOnline ? 'noResults' : 'noCachedResults';
+    return (
+      <EmptyState
+        icon="magnify"
+        color="textSecondary"
+        title={t(`huddles.search.${state}.title`, { query })}
+        message={t(`huddles.search.${state}.message`)}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      hasTabBar={!isWide}
+      header={<ScreenHeader title={t('huddles.title')} trailing={!isLargeText && shortcuts} />}
+      // The wide layout's sidebar and the empty state each have their own button.
+      footer={
+        !isWide &&
+        !hasNoHuddles && (
+          <Button
+            label={t('common.newHuddle')}
+            icon="plus"
+            onPress={() => navigation.navigate('NewHuddle')}
+          />
+        )
+      }
+    >
+      <FlatList
+        {...pagedListProps}
+        data={huddles}
+        keyExtractor={huddle => huddle.id}
+        renderItem={({ item }) => (
+          <View style={styles.row}>
+            <HuddleRow huddle={item} now={now} openDialog={openDialog} />
+          </View>
+        )}
+        ListHeaderComponent={
+          <View style={styles.listHeader}>
+            {isLargeText && shortcuts}
+            <OfflineBanner detail={t('huddles.offlineNotice')} />
+            {isOnline && list.isRefetchError && (
+              <Banner
+                tone="warning"
+                message={t(`errors.${getFailureCode(list.error)}`)}
+                action={{ label: t('common.retry'), onPress: () => void list.refetch() }}
+              />
+            )}
+            {!hasNoHuddles && <SearchField text={searchText} onTextChange={setSearchText} />}
+          </View>
+        }
+        ListEmptyComponent={renderEmptyList()}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      />
+      <HuddleDialogs dialog={dialog} onDialogChange={setDialog} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortcuts: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  list: { flexGrow: 1, paddingHorizontal: layout.gutter, paddingBottom: space.md },
+  listHeader: { gap: space.md, paddingTop: space.xs, paddingBottom: space.md },
+  row: { paddingBottom: space.md },
+});
