@@ -63,6 +63,7 @@ export function useHuddle(huddleId: string) {
 export interface HuddleRequests {
   createHuddle(creation: Omit<HuddleCreation, 'clientId'>): Promise<Huddle>;
   resumeHuddle(huddleId: string): Promise<Huddle>;
+  pauseHuddle(huddle: Huddle): Promise<void>;
   /** Succeeds if the huddle is already gone. */
   deleteHuddle(huddleId: string): Promise<void>;
 }
@@ -73,6 +74,9 @@ function createHuddleRequests({ http, clientId }: ApiClient): HuddleRequests {
       (await http.post<Huddle>('/huddles', { ...creation, clientId })).data,
     resumeHuddle: async huddleId =>
       (await http.post<Huddle>(`/huddles/${huddleId}/resume`, { clientId })).data,
+    async pauseHuddle({ id, epoch }) {
+      await http.post(`/huddles/${id}/pause`, { epoch });
+    },
     async deleteHuddle(huddleId) {
       try {
         await http.delete(`/huddles/${huddleId}`);

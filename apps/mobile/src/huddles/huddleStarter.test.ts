@@ -7,7 +7,7 @@ import { createHuddleStarter, type StartRequest } from './huddleStarter';
 const REQUEST: StartRequest = { topic: 'Pricing', goal: 'solve', uploadFiles: null };
 
 /** Stores huddles by id, as the server does. */
-class FakeRequests implements HuddleRequests {
+class FakeRequests {
   readonly huddles = new Map<string, Huddle>();
   dropsNextResponse = false;
 

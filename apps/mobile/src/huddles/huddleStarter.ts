@@ -21,7 +21,7 @@ interface Attempt {
 }
 
 /** Retries reuse the huddle's id, so a lost response creates no second huddle. */
-export function createHuddleStarter(requests: HuddleRequests): HuddleStarter {
+export function createHuddleStarter(requests: Omit<HuddleRequests, 'pauseHuddle'>): HuddleStarter {
   let lastAttempt: Attempt | null = null;
 
   async function prepareAttempt({ topic, goal }: StartRequest): Promise<Attempt> {

@@ -18,10 +18,7 @@ import { BalanceCard } from '../credits/components/BalanceCard';
 import { HistoryRow } from '../credits/components/HistoryRow';
 import { PurchaseConfirmation } from '../credits/components/PurchaseConfirmation';
 import { PurchaseSection } from '../credits/components/PurchaseSection';
-import {
-  dismissPurchaseOutcome,
-  usePurchaseOutcome,
-} from '../credits/hooks/usePurchaseCommand';
+import { dismissPurchaseOutcome, usePurchaseOutcome } from '../credits/hooks/usePurchaseCommand';
 import { OfflineBanner } from '../huddles/components/OfflineBanner';
 import { QueryFallback } from '../huddles/components/QueryFallback';
 import { useNow } from '../huddles/hooks/useNow';
@@ -73,7 +70,12 @@ export function CreditsScreen() {
         data={entries}
         keyExtractor={entry => entry.id}
         renderItem={({ item, index }) => (
-          <HistoryRow entry={item} now={now} isFirst={index === 0} isLast={item === entries?.at(-1)} />
+          <HistoryRow
+            entry={item}
+            now={now}
+            isFirst={index === 0}
+            isLast={item === entries?.at(-1)}
+          />
         )}
         ListHeaderComponent={
           <View style={styles.listHeader}>

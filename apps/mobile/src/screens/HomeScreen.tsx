@@ -60,7 +60,9 @@ export function HomeScreen() {
     if (hasNoHuddles) return <FirstHuddlePrompt />;
     if (!huddles || list.isPlaceholderData || query === '') {
       const skeleton = <HuddleListSkeleton />;
-      return <QueryFallback query={list} errorTitle={t('huddles.loadFailed')} skeleton={skeleton} />;
+      return (
+        <QueryFallback query={list} errorTitle={t('huddles.loadFailed')} skeleton={skeleton} />
+      );
     }
     const state = isOnline ? 'noResults' : 'noCachedResults';
     return (

@@ -1,9 +1,19 @@
 import { limits, type Huddle } from '@quintet/contracts';
-import { Banner, Button, ConfirmDialog, ListGroup, ListRow, Sheet, TextField } from '@quintet/design';
+import {
+  Banner,
+  Button,
+  ConfirmDialog,
+  ListGroup,
+  ListRow,
+  Sheet,
+  TextField,
+} from '@quintet/design';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getFailureCode } from '../../api/apiError';
 import { useDeleteHuddle, useRenameHuddle } from '../../api/huddles';
+import { useServices } from '../../services/ServicesContext';
+import { removeDrawing } from '../../whiteboard/drawingStorage';
 import type { HuddleDialog } from '../hooks/useHuddleDialog';
 import { validateLength } from '../textLength';
 
@@ -85,8 +95,14 @@ function RenameSheet({ huddle, onHidden }: DialogProps) {
 
 function DeleteDialog({ huddle, onHidden, onDeleted }: DialogProps & { onDeleted?: () => void }) {
   const { t } = useTranslation();
+  const { storage } = useServices();
   const deletion = useDeleteHuddle();
   const [isCancelled, setIsCancelled] = useState(false);
+
+  function deleteHuddle() {
+    deletion.mutate(huddle.id, { onSuccess: () => void removeDrawing(storage, huddle.id) });
+  }
+
   return (
     <ConfirmDialog
       isVisible={!isCancelled && !deletion.isSuccess}
@@ -98,7 +114,7 @@ function DeleteDialog({ huddle, onHidden, onDeleted }: DialogProps & { onDeleted
       isDestructive
       isLoading={deletion.isPending}
       error={deletion.error && t(`errors.${getFailureCode(deletion.error)}`)}
-      onConfirm={() => deletion.mutate(huddle.id)}
+      onConfirm={deleteHuddle}
       onCancel={() => setIsCancelled(true)}
       onHidden={() => {
         onHidden(null);

@@ -8,11 +8,12 @@ import { useIsOnline } from '../../api/useIsOnline';
 interface QueryFallbackProps {
   query: Pick<UseQueryResult, 'error' | 'isFetching'> & { refetch: () => Promise<unknown> };
   errorTitle: string;
+  headingLevel?: 1 | 2;
   skeleton: ReactNode;
 }
 
 /** Stands in for the data of `query` while it is offline, has failed or is loading. */
-export function QueryFallback({ query, errorTitle, skeleton }: QueryFallbackProps) {
+export function QueryFallback({ query, errorTitle, headingLevel, skeleton }: QueryFallbackProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   if (!isOnline) {
@@ -20,6 +21,7 @@ export function QueryFallback({ query, errorTitle, skeleton }: QueryFallbackProp
       <EmptyState
         icon="cloud-off-outline"
         color="textSecondary"
+        headingLevel={headingLevel}
         title={t('huddles.notCached.title')}
         message={t('huddles.notCached.message')}
       />
@@ -28,6 +30,7 @@ export function QueryFallback({ query, errorTitle, skeleton }: QueryFallbackProp
   if (!query.error) return skeleton;
   return (
     <ErrorState
+      headingLevel={headingLevel}
       title={errorTitle}
       message={t(`errors.${getFailureCode(query.error)}`)}
       retryLabel={t('common.retry')}

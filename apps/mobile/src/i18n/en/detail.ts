@@ -2,6 +2,7 @@ export const detail = {
   options: 'More options',
   loadFailed: 'This huddle didn’t load',
   notFoundTitle: 'This huddle is gone',
+  notFoundMessage: 'It was deleted, or it belongs to another account.',
   notFoundAction: 'Go to your huddles',
   tabs: {
     label: 'Sections',
@@ -12,7 +13,7 @@ export const detail = {
   },
   perspectives: {
     intro: 'Five views, no verdict. The decision stays yours.',
-    outdated: 'From when this huddle last ended. They are rewritten when you end it again.',
+    outdated: 'From an earlier end of this huddle. Later turns are not included.',
     writing: 'The advisors are writing their perspectives…',
     noneTitle: 'Perspectives come at the end',
     noneMessage: 'When you end this huddle, each advisor sums up what they would weigh.',
@@ -29,12 +30,9 @@ export const detail = {
     filterLabel: 'Filter by speaker',
     everyone: 'Everyone',
     silentTitle: '{{name}} didn’t speak in this huddle',
-    showEveryone: 'Show everyone',
-    showEarlier_one: 'Show {{count}} earlier turn',
-    showEarlier_other: 'Show {{count}} earlier turns',
+    silentMessage: 'Resume the huddle and use “Ask …” to hear their view.',
+    showEarlier: 'Show earlier turns',
     loadFailed: 'The transcript didn’t load',
-    replayLabel: 'Replay {{name}}',
-    stopLabel: 'Stop replay',
     replayFailed: 'That turn can’t be played right now.',
   },
   export: {

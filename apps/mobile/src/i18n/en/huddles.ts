@@ -6,8 +6,14 @@ export const huddles = {
   search: {
     label: 'Search huddles',
     clear: 'Clear search',
-    noResults: { title: 'No huddles match “{{query}}”', message: 'Search looks through titles and transcripts. Try other words.' },
-    noCachedResults: { title: 'No saved title matches “{{query}}”', message: 'Reconnect to search transcripts too.' },
+    noResults: {
+      title: 'No huddles match “{{query}}”',
+      message: 'Search looks through titles and transcripts. Try other words.',
+    },
+    noCachedResults: {
+      title: 'No saved title matches “{{query}}”',
+      message: 'Reconnect to search transcripts too.',
+    },
   },
   status: { active: 'Active', paused: 'Paused', ended: 'Ended' },
   devices: {
@@ -44,10 +50,13 @@ export const huddles = {
     tooShort: 'At least {{minLength}} characters',
     tooLong: 'At most {{maxLength}} characters',
     goalTitle: 'Goal · optional',
+    goalHint: 'A goal changes how the panel responds.',
     panelTitle: 'Your panel',
     start: 'Start',
-    cost: '1 credit a minute · you have {{balance}}',
-    noCredits: 'You have 0 credits · Start takes you to Credits',
+    rate: '1 credit a minute',
+    cost_zero: 'You have 0 credits · Start takes you to Credits',
+    cost_one: '1 credit a minute · you have {{count}}',
+    cost_other: '1 credit a minute · you have {{count}}',
     offline: 'Reconnect to start. Your topic is saved.',
     uploadFailed: 'A file didn’t upload. Press Start to try again, or remove the file.',
   },

@@ -1,0 +1,168 @@
+import type { Huddle } from '@quintet/contracts';
+import {
+  Banner,
+  Button,
+  SegmentedControl,
+  layout,
+  radius,
+  space,
+  useIsLargeText,
+  useTheme,
+} from '@quintet/design';
+import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { useAttachments } from '../../api/attachments';
+import type { TranscriptQuery } from '../../api/turns';
+import { AttachmentList } from '../../attachments/components/AttachmentList';
+import type { TranscriptRow } from '../../transcript/transcriptRows';
+import { TurnRow } from '../../transcript/TurnRow';
+import { useTurnReplay } from '../hooks/useTurnReplay';
+import { selectVisibleRows, type TranscriptView } from '../transcriptView';
+import { HuddleHeading } from './HuddleHeading';
+import { PerspectivesSection } from './PerspectivesSection';
+import { SpeakerFilter } from './SpeakerFilter';
+import { TranscriptStatus } from './TranscriptStatus';
+
+type Tab = 'perspectives' | 'transcript' | 'files';
+
+const EARLIER_ROW_STEP = 10;
+
+interface HuddleSectionsProps {
+  huddle: Huddle;
+  transcript: TranscriptQuery;
+}
+
+/** One list serves all three tabs, so that the heading scrolls away and the tabs keep their focus. */
+export function HuddleSections({ huddle, transcript }: HuddleSectionsProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const list = useRef<SectionList<TranscriptRow>>(null);
+  const fileCount = useAttachments(huddle.id).data?.length;
+  const hasEnded = huddle.status === 'ended' || huddle.summaryStatus !== 'none';
+  const [tab, setTab] = useState<Tab>(hasEnded ? 'perspectives' : 'transcript');
+  const [view, setView] = useState<TranscriptView>({ name: 'all' });
+  const replay = useTurnReplay(tab === 'transcript');
+  const { rows, linkedRow, hasEarlierRows } = useMemo(
+    () => selectVisibleRows(transcript.data ?? [], view),
+    [transcript.data, view]
+  );
+  const speaker = view.name === 'speaker' ? view.speaker : null;
+
+  function showTab(nextTab: Tab, nextView: TranscriptView = { name: 'all' }) {
+    setTab(nextTab);
+    setView(nextView);
+    list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }
+
+  const filesLabel = fileCount
+    ? t('detail.tabs.filesWithCount', { count: fileCount })
+    : t('detail.tabs.files');
+  const controls = (
+    <View style={[styles.controls, { backgroundColor: colors.background }]}>
+      <SegmentedControl
+        label={t('detail.tabs.label')}
+        value={tab}
+        onValueChange={showTab}
+        options={[
+          { value: 'perspectives', label: t('detail.tabs.perspectives') },
+          { value: 'transcript', label: t('detail.tabs.transcript') },
+          { value: 'files', label: filesLabel },
+        ]}
+      />
+      {tab === 'transcript' && (
+        <SpeakerFilter
+          speaker={speaker}
+          onSpeakerChange={nextSpeaker =>
+            showTab(tab, nextSpeaker ? { name: 'speaker', speaker: nextSpeaker } : undefined)
+          }
+        />
+      )}
+      {replay.hasFailed && <Banner tone="warning" message={t('detail.transcript.replayFailed')} />}
+    </View>
+  );
+
+  const renderRow = ({ item, index }: { item: TranscriptRow; index: number }) => (
+    <>
+      {index === 0 && hasEarlierRows && view.name === 'linkedTurn' && (
+        <Button
+          label={t('detail.transcript.showEarlier')}
+          icon="arrow-up"
+          variant="text"
+          isCompact
+          onPress={() =>
+            setView({ ...view, earlierRowCount: view.earlierRowCount + EARLIER_ROW_STEP })
+          }
+        />
+      )}
+      <View
+        testID={item === linkedRow ? 'linked-turn' : undefined}
+        style={
+          item === linkedRow && [
+            styles.linkedRow,
+            { borderColor: colors.accent, backgroundColor: colors.surface },
+          ]
+        }
+      >
+        <TurnRow
+          {...item}
+          isReplaying={item.turn.id === replay.turnId}
+          onToggleReplay={replay.toggleReplay}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <SectionList
+      ref={list}
+      sections={[{ data: tab === 'transcript' ? rows : [] }]}
+      keyExtractor={row => row.turn.id}
+      renderItem={renderRow}
+      renderSectionHeader={() => controls}
+      stickySectionHeadersEnabled={!isLargeText}
+      ListHeaderComponent={<HuddleHeading huddle={huddle} />}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {tab === 'perspectives' && (
+            <PerspectivesSection
+              huddle={huddle}
+              onTurnPress={turnId =>
+                showTab('transcript', { name: 'linkedTurn', turnId, earlierRowCount: 0 })
+              }
+            />
+          )}
+          {tab === 'transcript' && (
+            <TranscriptStatus
+              transcript={transcript}
+              silentSpeaker={rows.length === 0 ? speaker : null}
+            />
+          )}
+          {tab === 'files' && <AttachmentList huddleId={huddle.id} />}
+        </View>
+      }
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: layout.gutter, paddingBottom: space.lg },
+  controls: {
+    gap: space.sm,
+    marginHorizontal: -layout.gutter,
+    paddingHorizontal: layout.gutter,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
+  },
+  linkedRow: {
+    marginTop: space.sm,
+    marginHorizontal: -space.sm - 1,
+    paddingHorizontal: space.sm,
+    paddingBottom: space.lg,
+    borderWidth: 1,
+    borderRadius: radius.md,
+  },
+  footer: { gap: space.md, paddingTop: space.xs },
+});

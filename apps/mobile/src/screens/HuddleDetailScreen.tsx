@@ -1,0 +1,140 @@
+import type { Huddle } from '@quintet/contracts';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  IconButton,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+  SkeletonGroup,
+  radius,
+  space,
+} from '@quintet/design';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getFailureCode } from '../api/apiError';
+import { useHuddle } from '../api/huddles';
+import { useTranscript } from '../api/turns';
+import { useIsOnline } from '../api/useIsOnline';
+import { HuddleDialogs } from '../huddles/components/HuddleDialogs';
+import { HuddleSections } from '../huddles/components/HuddleSections';
+import { QueryFallback } from '../huddles/components/QueryFallback';
+import { useHuddleDialog, type OpenHuddleDialog } from '../huddles/hooks/useHuddleDialog';
+import { useHuddleExport } from '../huddles/hooks/useHuddleExport';
+import { useOpenHuddle } from '../live/hooks/useOpenHuddle';
+import type { ScreenProps } from '../navigation/routes';
+
+interface LoadedDetailProps {
+  huddle: Huddle;
+  back: { label: string; onPress: () => void };
+  openDialog: OpenHuddleDialog;
+}
+
+function LoadedDetail({ huddle, back, openDialog }: LoadedDetailProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { resumeHuddle } = useOpenHuddle();
+  const transcript = useTranscript(huddle.id);
+  const huddleExport = useHuddleExport(huddle, transcript);
+
+  const actions = (
+    <>
+      <IconButton
+        icon="export-variant"
+        label={t('detail.export.action')}
+        isLoading={huddleExport.isPending}
+        onPress={() => huddleExport.mutate()}
+      />
+      <IconButton
+        icon="dots-horizontal"
+        label={t('detail.options')}
+        onPress={() => openDialog(huddle, 'options')}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<ScreenHeader back={back} trailing={actions} />}
+      footer={
+        <>
+          {huddleExport.isError && (
+            <Banner
+              tone="danger"
+              message={t('detail.export.failed')}
+              action={{ label: t('common.close'), onPress: huddleExport.reset }}
+            />
+          )}
+          <Button
+            label={t(huddle.status === 'active' ? 'huddles.resumeHere' : 'huddles.resume')}
+            icon="play"
+            isDisabled={!isOnline}
+            onPress={() => resumeHuddle(huddle.id)}
+          />
+        </>
+      }
+    >
+      <HuddleSections huddle={huddle} transcript={transcript} />
+    </Screen>
+  );
+}
+
+function DetailSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <SkeletonGroup label={t('common.loading')} style={styles.skeleton}>
+      <Skeleton width="80%" height={28} />
+      <Skeleton width="55%" height={16} />
+      <Skeleton height={50} borderRadius={radius.md} />
+      <Skeleton height={120} borderRadius={radius.md} />
+      <Skeleton height={120} borderRadius={radius.md} />
+    </SkeletonGroup>
+  );
+}
+
+export function HuddleDetailScreen({ navigation, route }: ScreenProps<'HuddleDetail'>) {
+  const { t } = useTranslation();
+  const query = useHuddle(route.params.huddleId);
+  const { dialog, setDialog, openDialog } = useHuddleDialog();
+  const back = { label: t('common.back'), onPress: () => navigation.goBack() };
+  const showHome = () => navigation.popTo('Tabs', { screen: 'Home' });
+  // A link with a malformed id is refused as an invalid request.
+  const isGone = ['not_found', 'invalid_request'].includes(getFailureCode(query.error));
+
+  return (
+    <>
+      {query.data && !isGone ? (
+        <LoadedDetail key={query.data.id} huddle={query.data} back={back} openDialog={openDialog} />
+      ) : (
+        <Screen header={<ScreenHeader back={back} />}>
+          {/* Behind its own delete dialog the huddle is gone on purpose. */}
+          {isGone && !dialog && (
+            <EmptyState
+              icon="trash-can-outline"
+              color="textSecondary"
+              headingLevel={1}
+              title={t('detail.notFoundTitle')}
+              message={t('detail.notFoundMessage')}
+              action={{ label: t('detail.notFoundAction'), onPress: showHome }}
+            />
+          )}
+          {!isGone && (
+            <QueryFallback
+              query={query}
+              errorTitle={t('detail.loadFailed')}
+              headingLevel={1}
+              skeleton={<DetailSkeleton />}
+            />
+          )}
+        </Screen>
+      )}
+      <HuddleDialogs dialog={dialog} onDialogChange={setDialog} onDeleted={showHome} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: space.md },
+});
