@@ -29,13 +29,14 @@ func HideAll(ctx context.Context, tx pgx.Tx, userID uuid.UUID, now time.Time) er
 	return nil
 }
 
-// HideNeverStarted hides the user's never-started huddles except the newest keptCount, and returns them.
-func HideNeverStarted(ctx context.Context, tx pgx.Tx, userID uuid.UUID, keptCount int, now time.Time) ([]Ref, error) {
+// HideNeverStarted hides the never-started huddles of the owner of created, except created and the
+// newest keptCount others, and returns them.
+func HideNeverStarted(ctx context.Context, tx pgx.Tx, created Huddle, keptCount int) ([]Ref, error) {
 	return queryAll[Ref](ctx, tx, "never-started huddles", `
 		UPDATE huddles SET deleted_at = $3 WHERE id IN (
-			SELECT id FROM huddles WHERE user_id = $1 AND epoch = 0 AND deleted_at IS NULL
-			ORDER BY created_at DESC OFFSET $2)
-		RETURNING id, user_id`, userID, keptCount, now)
+			SELECT id FROM huddles WHERE user_id = $1 AND id <> $2 AND epoch = 0 AND deleted_at IS NULL
+			ORDER BY created_at DESC OFFSET $4)
+		RETURNING id, user_id`, created.UserID, created.ID, created.CreatedAt, keptCount)
 }
 
 // Purge runs PurgeJob. One huddle's failure does not hold up the others.

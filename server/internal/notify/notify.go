@@ -21,6 +21,8 @@ type Kind string
 const (
 	// HuddleChanged means that the row of HuddleID changed.
 	HuddleChanged Kind = "huddle"
+	// SpeakerChanged means that another speaker has the floor in HuddleID.
+	SpeakerChanged Kind = "speaker"
 	// BalanceChanged means that the credit balance of UserID changed.
 	BalanceChanged Kind = "balance"
 	// AccountChanged means that the name, settings or device sessions of UserID changed.

@@ -1,0 +1,153 @@
+package live
+
+import (
+	"context"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+
+	"quintet/server/internal/apperror"
+	"quintet/server/internal/credit"
+	"quintet/server/internal/huddle"
+	"quintet/server/internal/notify"
+)
+
+// change is one locked huddle inside a transaction. Its methods edit the huddle in memory, and
+// save writes it. Locks are taken in one order: the account, then huddles, then their rows.
+type change struct {
+	huddle.Huddle
+	// stored is the row as the database has it.
+	stored huddle.Huddle
+	// hasChangedTurns is set when a turn changes without the huddle's row.
+	hasChangedTurns bool
+	// account is nil in changeTurns.
+	account *credit.Account
+	tx      pgx.Tx
+	now     time.Time
+}
+
+func (s *Service) newChange(tx pgx.Tx, account *credit.Account, locked huddle.Huddle) *change {
+	return &change{Huddle: locked, stored: locked, account: account, tx: tx, now: s.clock.Now()}
+}
+
+// runTransaction commits also if run refuses the command with an apperror: what metering did before
+// the refusal must stay. A command therefore refuses before it makes any change of its own.
+func (s *Service) runTransaction(ctx context.Context, run func(tx pgx.Tx) error) error {
+	var refusal error
+	err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
+		refusal = run(tx)
+		if isFailure(refusal) {
+			return refusal
+		}
+		return nil
+	})
+	if err != nil {
+		return err
+	}
+	return refusal
+}
+
+// isFailure reports whether err is neither nil nor a refusal.
+func isFailure(err error) bool { return apperror.GetCode(err) == apperror.Internal }
+
+// changeHuddle locks the account and the huddle, meters the huddle up to now, and calls edit.
+// Every device of the user learns of the result.
+func (s *Service) changeHuddle(ctx context.Context, ref huddle.Ref, edit func(c *change) error) (huddle.Huddle, error) {
+	var result huddle.Huddle
+	err := s.runTransaction(ctx, func(tx pgx.Tx) error {
+		account, err := credit.LockAccount(ctx, tx, ref.UserID)
+		if err != nil {
+			return err
+		}
+		locked, err := huddle.Lock(ctx, tx, ref.UserID, ref.ID)
+		if err != nil {
+			return err
+		}
+		c := s.newChange(tx, account, locked)
+		err = s.applyEdit(ctx, c, edit)
+		result = c.Huddle
+		return err
+	})
+	return result, err
+}
+
+func (s *Service) applyEdit(ctx context.Context, c *change, edit func(c *change) error) error {
+	if err := c.meter(ctx, s.getHeartbeat(c.Huddle, c.now)); err != nil {
+		return err
+	}
+	refusal := edit(c)
+	if isFailure(refusal) {
+		return refusal
+	}
+	if err := c.publish(ctx); err != nil {
+		return err
+	}
+	return refusal
+}
+
+// changeTurns is changeHuddle for the frequent writes of playback and generation. It locks only the
+// huddle, does not meter, and does not announce the row: NOTIFY serializes commits.
+func (s *Service) changeTurns(ctx context.Context, ref huddle.Ref, edit func(c *change) error) error {
+	return pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
+		locked, err := huddle.Lock(ctx, tx, ref.UserID, ref.ID)
+		if err != nil {
+			return err
+		}
+		c := s.newChange(tx, nil, locked)
+		if err := edit(c); err != nil {
+			return err
+		}
+		return c.save(ctx)
+	})
+}
+
+func (c *change) isModified() bool { return c.Huddle != c.stored || c.hasChangedTurns }
+
+// publish saves the huddle and announces it, if it was modified.
+func (c *change) publish(ctx context.Context) error {
+	if !c.isModified() {
+		return nil
+	}
+	if err := c.save(ctx); err != nil {
+		return err
+	}
+	return c.notify(ctx, notify.HuddleChanged)
+}
+
+func (c *change) save(ctx context.Context) error {
+	if !c.isModified() {
+		return nil
+	}
+	hasNewSpeaker := c.CurrentSpeaker != c.stored.CurrentSpeaker
+	saved, err := huddle.Save(ctx, c.tx, c.Huddle)
+	if err != nil {
+		return err
+	}
+	c.Huddle, c.stored, c.hasChangedTurns = saved, saved, false
+	if hasNewSpeaker {
+		return c.notify(ctx, notify.SpeakerChanged)
+	}
+	return nil
+}
+
+func (c *change) notify(ctx context.Context, kind notify.Kind) error {
+	return notify.Publish(ctx, c.tx, notify.Event{Kind: kind, UserID: c.UserID, HuddleID: c.ID})
+}
+
+func (c *change) checkEpoch(epoch int) error {
+	if epoch != c.Epoch {
+		return apperror.New(apperror.StaleEpoch, "epoch %d is not the huddle's epoch %d", epoch, c.Epoch)
+	}
+	return nil
+}
+
+// checkActive refuses a command unless the huddle is active under epoch.
+func (c *change) checkActive(epoch int) error {
+	if err := c.checkEpoch(epoch); err != nil || c.Status == huddle.Active {
+		return err
+	}
+	if err := c.checkTimeLeft(); err != nil {
+		return err
+	}
+	return apperror.New(apperror.HuddleNotActive, "huddle %s is %s", c.ID, c.Status)
+}
