@@ -7,8 +7,10 @@ import {
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useHuddleEvents } from '../api/huddles';
 import { useConnection } from '../api/useConnection';
 import { useUserEvents } from '../api/user';
+import { usePendingPurchases } from '../credits/hooks/usePendingPurchases';
 import { useServices } from '../services/ServicesContext';
 import { Sidebar } from './components/Sidebar';
 import { createLinking } from './linking';
@@ -21,6 +23,8 @@ const HOME_STATE = { routes: [{ name: 'Tabs' }] };
 export function SignedInApp({ startsAtHome }: { startsAtHome: boolean }) {
   useConnection();
   useUserEvents();
+  useHuddleEvents();
+  usePendingPurchases();
 
   const { t } = useTranslation();
   const { basePath } = useServices();

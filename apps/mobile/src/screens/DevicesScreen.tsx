@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { getFailureCode } from '../api/apiError';
 import { useDevices, useRevokeDevice } from '../api/devices';
 import { useIsOnline } from '../api/useIsOnline';
+import { OfflineBanner } from '../huddles/components/OfflineBanner';
+import { QueryFallback } from '../huddles/components/QueryFallback';
 import type { ScreenProps } from '../navigation/routes';
 import { DeviceRow } from '../settings/components/DeviceRow';
-import { ListPlaceholder } from '../settings/components/ListPlaceholder';
+import { ListSkeleton } from '../settings/components/ListSkeleton';
 
 export function DevicesScreen({ navigation }: ScreenProps<'Devices'>) {
   const { t } = useTranslation();
@@ -16,9 +18,7 @@ export function DevicesScreen({ navigation }: ScreenProps<'Devices'>) {
 
   return (
     <Screen header={<ScreenHeader title={t('settings.devices')} back={back} />}>
-      {!isOnline && (
-        <Banner tone="warning" icon="cloud-off-outline" message={t('common.offline')} />
-      )}
+      <OfflineBanner detail={t('settings.offlineHint')} />
       {revoke.error && (
         <Banner tone="danger" message={t(`errors.${getFailureCode(revoke.error)}`)} />
       )}
@@ -36,7 +36,11 @@ export function DevicesScreen({ navigation }: ScreenProps<'Devices'>) {
           ))}
         </ListGroup>
       ) : (
-        <ListPlaceholder query={devices} errorTitle={t('settings.devicesFailed')} />
+        <QueryFallback
+          query={devices}
+          errorTitle={t('settings.devicesFailed')}
+          skeleton={<ListSkeleton />}
+        />
       )}
     </Screen>
   );

@@ -1,10 +1,12 @@
-import { Banner, ListGroup, Screen, ScreenHeader } from '@quintet/design';
+import { ListGroup, Screen, ScreenHeader } from '@quintet/design';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../api/useIsOnline';
 import { useUser } from '../api/user';
 import { Disclaimer } from '../auth/components/Disclaimer';
+import { OfflineBanner } from '../huddles/components/OfflineBanner';
+import { QueryFallback } from '../huddles/components/QueryFallback';
 import { AccountSection } from '../settings/components/AccountSection';
-import { ListPlaceholder } from '../settings/components/ListPlaceholder';
+import { ListSkeleton } from '../settings/components/ListSkeleton';
 import { PreferenceSections } from '../settings/components/PreferenceSections';
 import { SignOutRow } from '../settings/components/SignOutRow';
 
@@ -15,14 +17,7 @@ export function SettingsScreen() {
 
   return (
     <Screen hasTabBar header={<ScreenHeader title={t('common.tabs.Settings')} />}>
-      {!isOnline && (
-        <Banner
-          tone="warning"
-          icon="cloud-off-outline"
-          message={t('common.offline')}
-          detail={t('settings.offlineHint')}
-        />
-      )}
+      <OfflineBanner detail={t('settings.offlineHint')} />
       {user.data ? (
         <>
           <PreferenceSections settings={user.data.settings} isDisabled={!isOnline} />
@@ -30,7 +25,11 @@ export function SettingsScreen() {
         </>
       ) : (
         <>
-          <ListPlaceholder query={user} errorTitle={t('settings.loadFailed')} />
+          <QueryFallback
+            query={user}
+            errorTitle={t('settings.loadFailed')}
+            skeleton={<ListSkeleton />}
+          />
           <ListGroup>
             <SignOutRow />
           </ListGroup>

@@ -53,7 +53,8 @@ export const settings = {
   storedData: {
     voice: {
       title: 'Your voice',
-      detail: 'Each recording is deleted as soon as it has been turned into text.',
+      detail:
+        'Each recording is deleted as soon as it has been turned into text. The advisors’ audio is kept for a day.',
     },
     huddles: {
       title: 'Huddles and files',
