@@ -7,8 +7,14 @@ import (
 	"quintet/server/internal/attachment"
 )
 
-// ErrModelUnavailable is wrapped by an error after which the model has no retries left.
-var ErrModelUnavailable = errors.New("panel model is unavailable")
+var (
+	// ErrModelUnavailable is wrapped by an error after which the model has no retries left.
+	ErrModelUnavailable = errors.New("panel model is unavailable")
+	// ErrPromptRejected is wrapped when the server refuses one prompt, usually for its size or its images.
+	ErrPromptRejected = errors.New("panel model rejected the prompt")
+	// ErrReplyTruncated is wrapped when a reply stops at Prompt.MaxTokens.
+	ErrReplyTruncated = errors.New("reply reached max_tokens")
+)
 
 // PanelModel is the language model behind the advisors.
 type PanelModel interface { //nolint:revive // The name pairs with Transcriber and VoiceSynth in the settings.

@@ -3,11 +3,14 @@ package panel
 
 import (
 	"context"
+	"log/slog"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
 
+	"quintet/server/internal/clock"
 	"quintet/server/internal/huddle"
+	"quintet/server/internal/queue"
 )
 
 // TurnRequest asks for the next advisor turn of a huddle.
@@ -32,21 +35,70 @@ type TurnSink interface {
 	AddSegment(ctx context.Context, text string) error
 }
 
-// Service generates advisor turns, titles and summaries.
-type Service struct {
-	Model PanelModel
+// Dependencies are what a Service is built from.
+type Dependencies struct {
+	Clock     clock.Clock
+	Jobs      queue.Enqueuer
+	Logger    *slog.Logger
+	Materials MaterialSelector
+	Model     PanelModel
+	Pool      *pgxpool.Pool
 }
 
-// GenerateTurn chooses the next advisor and streams the turn into sink.
-func (s *Service) GenerateTurn(_ context.Context, _ TurnRequest, _ TurnSink) error {
-	return ErrModelUnavailable
+// Service runs a Generator on stored huddles.
+type Service struct {
+	clock     clock.Clock
+	gate      *priorityGate
+	generator Generator
+	jobs      queue.Enqueuer
+	logger    *slog.Logger
+	pool      *pgxpool.Pool
+}
+
+// NewService returns a Service. The caller registers its three jobs.
+func NewService(dependencies Dependencies) *Service {
+	return &Service{
+		clock:     dependencies.Clock,
+		gate:      newPriorityGate(),
+		generator: Generator{Model: dependencies.Model, Materials: dependencies.Materials, Logger: dependencies.Logger},
+		jobs:      dependencies.Jobs,
+		logger:    dependencies.Logger,
+		pool:      dependencies.Pool,
+	}
+}
+
+// GenerateTurn chooses the next advisor and streams the turn into sink. It returns sink's errors as they are.
+// If the model fails before the first segment, the error wraps ErrModelUnavailable; after it, the turn just ends.
+func (s *Service) GenerateTurn(ctx context.Context, request TurnRequest, sink TurnSink) error {
+	s.gate.addLiveTurns(1)
+	defer s.gate.addLiveTurns(-1)
+
+	stored, err := getHuddle(ctx, s.pool, request.HuddleID)
+	if err != nil {
+		return err
+	}
+	discussion, err := loadDiscussion(ctx, s.pool, stored, stored.ThroughSequence)
+	if err != nil {
+		return err
+	}
+	result, err := s.generator.GenerateTurn(ctx, discussion, request, sink)
+	if err != nil || !result.IsLastInRound {
+		return err
+	}
+
+	// The turn is complete without these jobs, and the next round queues them again.
+	if err := s.enqueueRoundJobs(ctx, stored, result.MemorySequence); err != nil && ctx.Err() == nil {
+		s.logger.WarnContext(ctx, "could not enqueue title or rolling summary", "huddleId", request.HuddleID, "error", err)
+	}
+	return nil
 }
 
 // WaitUntilReady returns at once if the model is loaded, and otherwise loads it.
-func (s *Service) WaitUntilReady(ctx context.Context) error { return s.Model.WaitUntilReady(ctx) }
+func (s *Service) WaitUntilReady(ctx context.Context) error {
+	return s.generator.Model.WaitUntilReady(ctx)
+}
 
 // SupportsVision reports whether advisors can see images.
-func (s *Service) SupportsVision(ctx context.Context) bool { return s.Model.SupportsVision(ctx) }
-
-// EnqueueSummaries queues the summaries of a huddle that ends in tx.
-func (s *Service) EnqueueSummaries(_ context.Context, _ pgx.Tx, _ uuid.UUID) error { return nil }
+func (s *Service) SupportsVision(ctx context.Context) bool {
+	return s.generator.Model.SupportsVision(ctx)
+}

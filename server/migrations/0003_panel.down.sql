@@ -1,0 +1,2 @@
+DROP TABLE discussion_points, perspective_summaries, huddle_memories;
+ALTER TABLE huddles DROP COLUMN summary_sequence;
