@@ -1,23 +1,35 @@
-import type { AudioSession } from '@quintet/mobile/src/services';
-import { createSubscription } from './createSubscription';
+import type { AudioSession, AudioSessionEvent } from '@quintet/mobile/src/services';
 
-async function countAudioOutputs(): Promise<number> {
-  const devices = await navigator.mediaDevices.enumerateDevices();
-  return devices.filter(device => device.kind === 'audiooutput').length;
+export interface BrowserAudioSession extends AudioSession {
+  reportEvent(event: AudioSessionEvent): void;
 }
 
-/** A browser reports no calls: the recorder's levels stop instead. */
-export const audioSession: AudioSession = {
-  subscribe: listener =>
-    createSubscription(options => {
-      if (!isSecureContext) return;
-      let outputCount = 0;
-      const compareOutputs = async () => {
-        const nextCount = await countAudioOutputs();
-        if (nextCount < outputCount && !options.signal.aborted) listener('routeLost');
-        outputCount = nextCount;
-      };
-      void compareOutputs();
-      navigator.mediaDevices.addEventListener('devicechange', () => void compareOutputs(), options);
-    }),
-};
+/** A browser reports no calls. The microphone reports when it is muted or disconnected. */
+export function createAudioSession(): BrowserAudioSession {
+  const listeners = new Set<(event: AudioSessionEvent) => void>();
+  let outputCount = 0;
+
+  function reportEvent(event: AudioSessionEvent): void {
+    for (const listener of listeners) listener(event);
+  }
+
+  async function compareOutputs(): Promise<void> {
+    const devices = await navigator.mediaDevices.enumerateDevices();
+    const nextCount = devices.filter(device => device.kind === 'audiooutput').length;
+    if (nextCount < outputCount) reportEvent('routeLost');
+    outputCount = nextCount;
+  }
+
+  return {
+    reportEvent,
+    subscribe(listener) {
+      listeners.add(listener);
+      // An insecure origin has no mediaDevices.
+      if (isSecureContext) {
+        navigator.mediaDevices.ondevicechange = compareOutputs;
+        void compareOutputs();
+      }
+      return () => void listeners.delete(listener);
+    },
+  };
+}

@@ -1,6 +1,6 @@
 import { systemClock, type Services } from '@quintet/mobile/src/services';
 import { announcer } from './announcer';
-import { audioSession } from './audioSession';
+import { createAudioSession } from './audioSession';
 import { getBrowserName } from './browserName';
 import { fileDrop } from './fileDrop';
 import { filePicker } from './filePicker';
@@ -16,6 +16,7 @@ import { createTalkKey } from './talkKey';
 import { viewCapture } from './viewCapture';
 
 export function createBrowserServices(): Services {
+  const audioSession = createAudioSession();
   return {
     serverUrl: location.origin,
     basePath: import.meta.env.BASE_URL.replace(/\/$/, ''),
@@ -35,7 +36,7 @@ export function createBrowserServices(): Services {
     notification: null,
     permissions,
     player: createPlayer(),
-    recorder: createRecorder(),
+    recorder: createRecorder(audioSession),
     sharing,
     storage,
     talkKey: createTalkKey(),

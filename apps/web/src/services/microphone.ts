@@ -1,3 +1,4 @@
+import type { BrowserAudioSession } from './audioSession';
 import levelMeterUrl from './levelMeter.worklet.js?url';
 
 export interface Microphone {
@@ -5,10 +6,18 @@ export interface Microphone {
   close(): void;
 }
 
-export async function openMicrophone(onLevel: (levelDb: number) => void): Promise<Microphone> {
+export async function openMicrophone(
+  onLevel: (levelDb: number) => void,
+  audioSession: BrowserAudioSession
+): Promise<Microphone> {
   const stream = await navigator.mediaDevices.getUserMedia({
     audio: { channelCount: 1, echoCancellation: true, noiseSuppression: true },
   });
+  for (const track of stream.getTracks()) {
+    // A phone's browser mutes the track during a call.
+    track.onmute = () => audioSession.reportEvent('interruptionBegan');
+    track.onended = () => audioSession.reportEvent('routeLost');
+  }
   const context = new AudioContext();
   const close = () => {
     for (const track of stream.getTracks()) track.stop();
@@ -19,10 +28,7 @@ export async function openMicrophone(onLevel: (levelDb: number) => void): Promis
     await context.audioWorklet.addModule(levelMeterUrl);
     const meter = new AudioWorkletNode(context, 'level-meter', { numberOfOutputs: 0 });
     meter.port.onmessage = ({ data }: MessageEvent<number>) => {
-      // A call mutes the track, and unplugging the device ends it. Both then yield silence.
-      if (stream.getTracks().every(track => track.readyState === 'live' && !track.muted)) {
-        onLevel(data);
-      }
+      if (stream.active) onLevel(data);
     };
     context.createMediaStreamSource(stream).connect(meter);
   } catch (error) {

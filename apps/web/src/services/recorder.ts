@@ -1,5 +1,6 @@
 import type { AudioRecorder, RecordedChunk } from '@quintet/mobile/src/services';
 import { createTaskQueue } from '@quintet/mobile/src/services/taskQueue';
+import type { BrowserAudioSession } from './audioSession';
 import { saveDurableFile } from './files';
 import { openMicrophone, type Microphone } from './microphone';
 
@@ -25,7 +26,7 @@ function startChunk(stream: MediaStream): FinishChunk {
   };
 }
 
-export function createRecorder(): AudioRecorder {
+export function createRecorder(audioSession: BrowserAudioSession): AudioRecorder {
   const enqueueTask = createTaskQueue();
   let microphone: Microphone | null = null;
   let finishChunk: FinishChunk | null = null;
@@ -34,7 +35,7 @@ export function createRecorder(): AudioRecorder {
     start: onLevel =>
       enqueueTask(async () => {
         if (microphone) throw new Error('start was called while recording');
-        microphone = await openMicrophone(onLevel);
+        microphone = await openMicrophone(onLevel, audioSession);
         finishChunk = startChunk(microphone.stream);
       }),
     cutChunk: () =>
