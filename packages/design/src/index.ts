@@ -11,6 +11,7 @@ export * from './components/EmptyState';
 export * from './components/Icon';
 export * from './components/IconBadge';
 export * from './components/IconButton';
+export * from './components/keyboard';
 export * from './components/ListGroup';
 export * from './components/ListRow';
 export * from './components/Notice';

@@ -3,6 +3,7 @@ import { AdvisorAvatar, IconButton, space, Text, useIsLargeText } from '@quintet
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { TurnAttachment } from '../attachments/components/TurnAttachment';
 import type { TranscriptRow } from './transcriptRows';
 import { TurnMeta } from './TurnMeta';
 import { UserBubble } from './UserBubble';
@@ -16,6 +17,8 @@ export interface TurnRowProps extends TranscriptRow {
 
 function UserTurn({ turn, text }: TurnRowProps) {
   const { t } = useTranslation();
+  if (turn.attachmentId)
+    return <TurnAttachment huddleId={turn.huddleId} attachmentId={turn.attachmentId} />;
   return (
     <UserBubble>
       {turn.askedAdvisorId && (

@@ -1,5 +1,6 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput,
   View,
@@ -14,6 +15,8 @@ import { useTextStyle } from '../theme/useTextStyle';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+const PADDING = space.md;
+
 export interface TextFieldProps extends TextInputProps {
   /** The accessible name, also drawn above the field unless `isLabelHidden`. */
   label: string;
@@ -26,6 +29,8 @@ export interface TextFieldProps extends TextInputProps {
   trailing?: ReactNode;
   /** The height of a `multiline` field, in lines of text. */
   lineCount?: number;
+  /** A `multiline` field starts at one line and grows with its text up to `lineCount`. */
+  isAutoSized?: boolean;
   containerStyle?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 }
@@ -38,6 +43,7 @@ export function TextField({
   icon,
   trailing,
   lineCount = 3,
+  isAutoSized,
   containerStyle,
   style,
   onFocus,
@@ -50,6 +56,8 @@ export function TextField({
   const errorId = useId();
   const restingBorderColor = isFocused ? colors.accent : colors.border;
   const borderColor = error ? colors.danger : restingBorderColor;
+  const height = lineCount * text.scaledLineHeight + 2 * PADDING;
+  const heightStyle = isAutoSized ? [styles.autoSized, { maxHeight: height }] : { height };
   const errorProps = error ? { 'aria-invalid': true, 'aria-describedby': errorId } : {};
 
   return (
@@ -93,9 +101,7 @@ export function TextField({
               text.style,
               styles.input,
               { color: colors.text },
-              inputProps.multiline
-                ? [styles.multiline, { height: lineCount * text.scaledLineHeight + 2 * PADDING }]
-                : styles.singleLine,
+              inputProps.multiline ? [styles.multiline, heightStyle] : styles.singleLine,
               style,
             ]}
           />
@@ -119,8 +125,6 @@ export function TextField({
   );
 }
 
-const PADDING = space.md;
-
 const styles = StyleSheet.create({
   container: { gap: space.sm },
   box: { borderWidth: 1, borderRadius: radius.md },
@@ -138,6 +142,8 @@ const styles = StyleSheet.create({
   // With a line height, iOS draws single-line text off centre.
   singleLine: { minHeight: 50, lineHeight: undefined },
   multiline: { textAlignVertical: 'top' },
+  // A phone's input grows by itself; a browser's needs this CSS property.
+  autoSized: Platform.select<object>({ web: { fieldSizing: 'content' }, default: {} }),
   counter: { alignSelf: 'flex-end', paddingHorizontal: space.lg, paddingBottom: space.md },
   error: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   errorText: { flex: 1 },

@@ -1,17 +1,18 @@
 export const car = {
   title: 'Car Audio',
   close: 'Close Car Audio',
-  creditsLeft: '{{count}} left',
+  meter: '{{elapsedTime}} · {{balance}} left',
   talk: 'Talk',
-  send: 'Send',
   skipAdvisor: 'Skip advisor',
   commands: 'Say “pause”, “skip” or “end huddle”',
+  finding: 'Finding your huddle',
   noHuddle: {
     title: 'No huddle to continue',
     message: 'Start one before you set off, then continue it here hands-free.',
   },
   ended: 'Read the perspectives when you’ve parked.',
   perspectives: 'Perspectives',
+  weakConnection: 'Weak connection. Your words are saved.',
   outOfCredits: 'Add credits when you’ve parked.',
   textOnly: {
     setting: 'Text only is on. Turn it off in Settings to talk here.',

@@ -99,7 +99,6 @@ export const live = {
     title: 'Who should answer next?',
     advisor: 'Ask {{name}}',
     short: 'Ask',
-    asked: 'Asked',
     pending: '{{name}} answers you next',
     cancel: '{{name}} answers you next. Cancel',
   },
@@ -109,6 +108,7 @@ export const live = {
     writing: 'Writing',
     thinking: 'Thinking',
     next: 'Next',
+    files: 'Files · {{fileCount}} of {{maxCount}}',
   },
   transcript: {
     label: 'Transcript',

@@ -1,0 +1,33 @@
+import { IconBadge, space, Text, type ColorName, type IconName } from '@quintet/design';
+import { StyleSheet, View } from 'react-native';
+
+const MIN_HEIGHT_FOR_ICON = 240;
+
+interface CarMessageProps {
+  height: number;
+  icon: IconName;
+  color?: ColorName;
+  title: string;
+  message?: string;
+}
+
+/** Why the huddle is not running, in type that can be read at a glance. */
+export function CarMessage({ height, icon, color, title, message }: CarMessageProps) {
+  return (
+    <View role="alert" style={styles.message}>
+      {height >= MIN_HEIGHT_FOR_ICON && <IconBadge name={icon} color={color} size={80} />}
+      <Text variant="title" isCentered maxFontSizeMultiplier={1.1}>
+        {title}
+      </Text>
+      {message ? (
+        <Text color="textSecondary" isCentered maxFontSizeMultiplier={1.4}>
+          {message}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { alignItems: 'center', alignSelf: 'stretch', gap: space.md },
+});

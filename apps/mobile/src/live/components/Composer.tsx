@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLiveSession, useLiveState } from '../hooks/useLiveState';
+import { useSessionHolder } from '../hooks/useSessionHolder';
+import { MessageField } from './MessageField';
+
+interface ComposerProps {
+  lineCount: number;
+  placeholder?: string;
+  autoFocus?: boolean;
+  leading?: ReactNode;
+  /** Drawn in place of the send button while the field is empty. */
+  emptyButton?: ReactNode;
+}
+
+export function Composer({ placeholder, emptyButton, ...fieldProps }: ComposerProps) {
+  const { t } = useTranslation();
+  const session = useLiveSession();
+  const { composerTexts } = useSessionHolder();
+  const askedAdvisorId = useLiveState(state => state.askedAdvisorId);
+  const [text, setText] = useState(composerTexts.get(session.huddleId) ?? '');
+
+  function changeText(newText: string) {
+    setText(newText);
+    composerTexts.set(session.huddleId, newText);
+    session.recordInteraction();
+  }
+
+  function sendText() {
+    session.sendText(text.trim());
+    changeText('');
+  }
+
+  return (
+    <MessageField
+      {...fieldProps}
+      label={t('live.composer.label')}
+      placeholder={
+        askedAdvisorId
+          ? t('live.composer.advisorPlaceholder', { name: t(`advisors.${askedAdvisorId}.name`) })
+          : (placeholder ?? t('live.composer.label'))
+      }
+      value={text}
+      onChangeText={changeText}
+      onSend={sendText}
+      button={text === '' && emptyButton}
+    />
+  );
+}

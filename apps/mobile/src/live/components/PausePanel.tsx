@@ -1,0 +1,84 @@
+import { Banner, Button, Notice, space } from '@quintet/design';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import type { EndCommand } from '../hooks/useEndHuddle';
+import { useLiveSession } from '../hooks/useLiveState';
+import { usePauseNotice, type PausedPhase } from '../hooks/usePauseNotice';
+
+interface PausePanelProps {
+  phase: PausedPhase;
+  endCommand: EndCommand;
+  isCompact: boolean;
+}
+
+/** Takes the place of the controls. It is not modal, so the transcript stays readable. */
+export function PausePanel({ phase, endCommand, isCompact }: PausePanelProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const session = useLiveSession();
+  const notice = usePauseNotice(phase);
+  const failure = endCommand.hasFailed ? 'network' : notice.failure;
+  useAnnouncement(notice.title);
+
+  function resumeHuddle() {
+    endCommand.clearFailure();
+    void session.resume();
+  }
+
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.panel}>
+      <View role="alert">
+        <Notice
+          icon={isCompact ? undefined : notice.icon}
+          color={notice.color}
+          title={notice.title}
+          message={notice.message}
+        />
+      </View>
+      {failure && <Banner tone="danger" message={t(`errors.${failure}`)} />}
+      {!failure && !notice.isOnline && (
+        <Banner tone="warning" icon="wifi-off" message={t('common.offline')} />
+      )}
+      {notice.needsCredits ? (
+        <Button label={t('live.getCredits')} onPress={() => navigation.navigate('GetCredits')} />
+      ) : (
+        <Button
+          icon="play"
+          label={notice.resumeLabel}
+          isDisabled={!notice.isOnline || endCommand.isEnding}
+          onPress={resumeHuddle}
+        />
+      )}
+      {/* Ending it here would cut off the conversation on the other device. */}
+      {phase.reason === 'other_device' ? (
+        <Button
+          variant="secondary"
+          label={t('live.backToHuddles')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })}
+        />
+      ) : (
+        <Button
+          variant="secondary"
+          label={t('live.endAndReview')}
+          isLoading={endCommand.isEnding}
+          isDisabled={!notice.isOnline}
+          onPress={endCommand.endHuddle}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    alignSelf: 'center',
+    gap: space.md,
+    width: '100%',
+    maxWidth: 440,
+    paddingHorizontal: space.xl - space.xs,
+    paddingTop: space.lg,
+    paddingBottom: space.xs,
+  },
+});

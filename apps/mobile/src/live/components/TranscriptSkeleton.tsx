@@ -1,0 +1,42 @@
+import { layout, radius, Skeleton, SkeletonGroup, space } from '@quintet/design';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+function TurnSkeleton() {
+  return (
+    <View style={styles.turn}>
+      <Skeleton width={32} height={32} borderRadius={radius.full} />
+      <View style={styles.lines}>
+        <Skeleton width={96} height={12} />
+        <Skeleton height={14} />
+        <Skeleton width="70%" height={14} />
+      </View>
+    </View>
+  );
+}
+
+export function TranscriptSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <SkeletonGroup label={t('common.loading')} style={styles.transcript}>
+      <View style={styles.bubble}>
+        <Skeleton width="70%" height={48} borderRadius={radius.md} />
+      </View>
+      <TurnSkeleton />
+      <TurnSkeleton />
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  transcript: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    gap: space.xl,
+    padding: layout.gutter,
+    overflow: 'hidden',
+  },
+  bubble: { alignItems: 'flex-end' },
+  turn: { flexDirection: 'row', gap: space.md },
+  lines: { flex: 1, gap: 10 },
+});
