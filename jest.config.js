@@ -22,6 +22,7 @@ module.exports = {
     ],
   },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+  globalSetup: '<rootDir>/test/buildTestServer.ts',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/apps/mobile/test/setup.js'],
   clearMocks: true,

@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import subsetFont from 'subset-font';
 import type { Plugin } from 'vite';
-import { iconNames, type IconName } from '../../../packages/design/src/iconNames.ts';
+import { ICON_NAMES, type IconName } from '../../../packages/design/src/iconNames.ts';
 
 const require = createRequire(import.meta.url);
 
@@ -42,7 +42,7 @@ const allGlyphs = require(`${ICON_PACKAGE}/glyphmaps/${ICON_FAMILY}.json`) as Re
   IconName,
   number
 >;
-const allowedGlyphs = Object.fromEntries(iconNames.map(name => [name, allGlyphs[name]]));
+const allowedGlyphs = Object.fromEntries(ICON_NAMES.map(name => [name, allGlyphs[name]]));
 
 /** Writes one subset of the font at `sourcePath`, and returns its CSS rule. */
 async function writeSubset(sourcePath: string, subsetName: string, ranges: CodePointRange[]) {
@@ -63,7 +63,7 @@ async function writeSubset(sourcePath: string, subsetName: string, ranges: CodeP
 }`;
 }
 
-/** Writes build/fonts/fonts.css, and reduces the icon font and its glyph map to `iconNames`. */
+/** Writes build/fonts/fonts.css, and reduces the icon font and its glyph map to `ICON_NAMES`. */
 export function subsetFonts(): Plugin {
   return {
     name: 'subset-fonts',
