@@ -47,6 +47,7 @@ func NewRouter(handlers *Handlers, options RouterOptions) (http.Handler, error) 
 	if err := registerAPI(engine, handlers, options.UserRequests); err != nil {
 		return nil, err
 	}
+	registerGlassesPage(engine)
 	if options.WebDirectory != "" {
 		registerWebClient(engine, os.DirFS(options.WebDirectory))
 	}

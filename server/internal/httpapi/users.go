@@ -27,6 +27,10 @@ func (h *Handlers) UpdateUser(ctx context.Context, request api.UpdateUserRequest
 	return api.UpdateUser200JSONResponse{UserResultJSONResponse: api.UserResultJSONResponse(toAPIUser(user))}, nil
 }
 
+func (h *Handlers) DeleteUser(ctx context.Context, _ api.DeleteUserRequestObject) (api.DeleteUserResponseObject, error) {
+	return api.DeleteUser204Response{}, h.Live.DeleteAccount(ctx, getSession(ctx).UserID)
+}
+
 func toAPIUser(user account.User) api.User {
 	result := api.User{
 		AuthSubject:   user.AuthSubject,

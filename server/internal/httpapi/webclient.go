@@ -20,8 +20,7 @@ func registerWebClient(router gin.IRouter, files fs.FS) {
 	router.Match(readMethods, "/", func(c *gin.Context) { c.Redirect(http.StatusFound, webClientPath) })
 	router.Match(readMethods, webClientPath+"*path", func(c *gin.Context) {
 		name := strings.TrimPrefix(c.Param("path"), "/")
-		info, err := fs.Stat(files, name)
-		isFile := err == nil && info.Mode().IsRegular()
+		isFile := isRegularFile(files, name)
 		isHashedAsset := strings.HasPrefix(name, hashedAssetDirectory)
 
 		cacheControl := "no-cache"
@@ -38,4 +37,9 @@ func registerWebClient(router gin.IRouter, files fs.FS) {
 		c.Header("Content-Security-Policy", webClientPolicy)
 		http.ServeFileFS(c.Writer, c.Request, files, name)
 	})
+}
+
+func isRegularFile(files fs.FS, name string) bool {
+	info, err := fs.Stat(files, name)
+	return err == nil && info.Mode().IsRegular()
 }
