@@ -17,6 +17,7 @@ import (
 	"quintet/server/internal/config"
 	"quintet/server/internal/httpapi"
 	"quintet/server/internal/jobs"
+	"quintet/server/internal/live"
 	"quintet/server/internal/storage"
 )
 
@@ -34,6 +35,7 @@ type Options struct {
 type App struct {
 	// Handler serves the API, the sockets and the pages. An entry point may wrap it before Serve.
 	Handler http.Handler
+	Live    *live.Service
 
 	core       *core
 	isDraining atomic.Bool
@@ -72,7 +74,7 @@ func New(options Options) (*App, error) {
 	mux := http.NewServeMux()
 	mux.Handle("/socket.io/", sockets)
 	mux.Handle("/", router)
-	app.Handler = mux
+	app.Handler, app.Live = mux, handlers.Live
 	return app, nil
 }
 

@@ -12,10 +12,7 @@ func (h *Handlers) RequestSignInCode(ctx context.Context, request api.RequestSig
 }
 
 func (h *Handlers) VerifySignInCode(ctx context.Context, request api.VerifySignInCodeRequestObject) (api.VerifySignInCodeResponseObject, error) {
-	device := auth.Device{Kind: string(request.Body.DeviceKind)}
-	if request.Body.DeviceName != nil {
-		device.Name = *request.Body.DeviceName
-	}
+	device := auth.Device{Kind: string(request.Body.DeviceKind), Name: getOrZero(request.Body.DeviceName)}
 	token, user, err := h.Auth.SignIn(ctx, auth.SignInRequest{
 		Email: request.Body.Email, Code: request.Body.Code, Device: device, Client: getClientAddress(ctx),
 	})
@@ -36,16 +33,15 @@ func (h *Handlers) ListDeviceSessions(ctx context.Context, _ api.ListDeviceSessi
 	if err != nil {
 		return nil, err
 	}
-	devices := make([]api.DeviceSession, len(sessions))
-	for index, session := range sessions {
-		devices[index] = api.DeviceSession{
+	devices := mapItems(sessions, func(session auth.DeviceSession) api.DeviceSession {
+		return api.DeviceSession{
 			ID:         session.ID,
 			IsCurrent:  session.ID == caller.ID,
 			Kind:       api.DeviceKind(session.Kind),
 			LastSeenAt: session.LastSeenAt,
 			Name:       session.Name,
 		}
-	}
+	})
 	return api.ListDeviceSessions200JSONResponse{Devices: devices}, nil
 }
 

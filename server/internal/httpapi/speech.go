@@ -33,10 +33,7 @@ func (h *Handlers) TranscribeChunk(ctx context.Context, request api.TranscribeCh
 }
 
 func (h *Handlers) GetSegmentAudio(ctx context.Context, request api.GetSegmentAudioRequestObject) (api.GetSegmentAudioResponseObject, error) {
-	segmentID := speech.SegmentID{HuddleID: request.HuddleID, TurnID: request.TurnID}
-	if request.Params.Segment != nil {
-		segmentID.Index = *request.Params.Segment
-	}
+	segmentID := speech.SegmentID{HuddleID: request.HuddleID, TurnID: request.TurnID, Index: getOrZero(request.Params.Segment)}
 	audio, err := h.Voices.GetSegmentAudio(ctx, getSession(ctx).UserID, segmentID)
 	return api.GetSegmentAudio200AudioResponse{SpeechAudioResponse: toAudioResponse(audio)}, err
 }

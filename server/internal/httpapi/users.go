@@ -16,10 +16,7 @@ func (h *Handlers) GetUser(ctx context.Context, _ api.GetUserRequestObject) (api
 }
 
 func (h *Handlers) UpdateUser(ctx context.Context, request api.UpdateUserRequestObject) (api.UpdateUserResponseObject, error) {
-	update := account.UserUpdate{DisplayName: request.Body.DisplayName}
-	if request.Body.Settings != nil {
-		update.Settings = account.SettingsUpdate(*request.Body.Settings)
-	}
+	update := account.UserUpdate{DisplayName: request.Body.DisplayName, Settings: account.SettingsUpdate(getOrZero(request.Body.Settings))}
 	user, err := account.Update(ctx, h.Pool, getSession(ctx).UserID, update)
 	if err != nil {
 		return nil, err

@@ -13,6 +13,7 @@ import (
 	"sync"
 	"sync/atomic"
 	"testing"
+	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/stretchr/testify/require"
@@ -65,8 +66,8 @@ type Server struct {
 
 // instance is one run of the application.
 type instance struct {
-	handler http.Handler
-	stop    func() error
+	application *app.App
+	stop        func() error
 }
 
 // New starts a Server that stops when the test ends.
@@ -111,6 +112,12 @@ func (s *Server) Restart(options Options) error {
 	return errors.Join(s.startInstance(options), previous.stop())
 }
 
+// AdvanceClock moves the clock forward, and charges the active huddles before it returns.
+func (s *Server) AdvanceClock(ctx context.Context, duration time.Duration) error {
+	s.Clock.Advance(duration)
+	return s.instance.Load().application.Live.MeterHuddles(ctx)
+}
+
 // Stop closes every connection and waits for the background work.
 func (s *Server) Stop() error {
 	s.Faults.Set()
@@ -148,7 +155,7 @@ func (s *Server) startInstance(options Options) error {
 	ctx, cancel := context.WithCancel(context.Background())
 	result := make(chan error, 1)
 	go func() { result <- application.RunTasks(ctx) }()
-	s.instance.Store(&instance{handler: application.Handler, stop: sync.OnceValue(func() error {
+	s.instance.Store(&instance{application: application, stop: sync.OnceValue(func() error {
 		cancel()
 		return <-result
 	})})
@@ -162,5 +169,5 @@ func (s *Server) serveApplication(w http.ResponseWriter, r *http.Request) {
 		index := s.clientCount.Add(1)
 		r.Header.Set("X-Forwarded-For", netip.AddrFrom4([4]byte{10, byte(index >> 16), byte(index >> 8), byte(index)}).String())
 	}
-	s.instance.Load().handler.ServeHTTP(w, r)
+	s.instance.Load().application.Handler.ServeHTTP(w, r)
 }

@@ -1,6 +1,7 @@
 package main
 
 import (
+	"context"
 	"encoding/json"
 	"errors"
 	"net/http"
@@ -43,8 +44,7 @@ type controls struct {
 func registerControls(server *testserver.Server, options testserver.Options) {
 	c := &controls{server: server, options: options, releaseModel: func() {}}
 	addControl(c, "clock", func(milliseconds int) error {
-		server.Clock.Advance(time.Duration(milliseconds) * time.Millisecond)
-		return nil
+		return server.AdvanceClock(context.Background(), time.Duration(milliseconds)*time.Millisecond)
 	})
 	addControl(c, "faults", func(faults []testserver.Fault) error {
 		server.Faults.Set(faults...)
