@@ -36,7 +36,10 @@ export interface LiveSession {
 
   /** The talk button went down. Stops playback at once. */
   pressTalk(): void;
-  /** The talk button went up. A hold ends the turn; a tap leaves the microphone on until the next. */
+  /**
+   * The talk button went up. A hold ends the turn; a tap leaves the microphone on until the next.
+   * With an open microphone a tap only interrupts, or ends the turn.
+   */
   releaseTalk(): void;
   /** Turning it off ends the turn. */
   setManualEndOfTurn(isEnabled: boolean): void;

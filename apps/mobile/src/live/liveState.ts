@@ -43,6 +43,8 @@ export type TalkState = 'idle' | 'held' | 'toggled';
 
 export interface LiveState {
   phase: LivePhase;
+  /** `end` is waiting for the server. The phase is `paused` meanwhile. */
+  isEnding: boolean;
   huddle: Huddle | null;
   /** The `Clock` time at which `huddle.secondsUsed` was current. */
   huddleReceivedAt: number;
@@ -67,6 +69,8 @@ export interface LiveState {
   isManualEndOfTurn: boolean;
   /** Three chunks in a row have failed. */
   isConnectionSlow: boolean;
+  /** Car Audio: the microphone waits for the word "resume" after a spoken pause. */
+  isListeningForResume: boolean;
   /** The browser needs a gesture before it plays audio. Call `unblockPlayback` from one. */
   isPlaybackBlocked: boolean;
 }

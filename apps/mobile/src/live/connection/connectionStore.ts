@@ -1,0 +1,53 @@
+import type { Huddle } from '@quintet/contracts';
+import type { Clock } from '../../services';
+import type { LivePhase, LiveState } from '../liveState';
+import { getPhaseAfterStatus, OPENING } from './phase';
+
+export type ConnectionState = Pick<LiveState, 'phase' | 'huddle' | 'huddleReceivedAt' | 'isEnding'>;
+
+export interface ConnectionStore {
+  getState(): ConnectionState;
+  /** Any change of the phase supersedes the current operation. */
+  setPhase(phase: LivePhase): void;
+  setEnding(isEnding: boolean): void;
+  /** Keeps the newest version of the huddle, and lets the phase follow it. */
+  receiveHuddle(huddle: Huddle): void;
+  /** Supersedes the current operation. The result reports whether the new one is still current. */
+  beginOperation(): () => boolean;
+}
+
+export function createConnectionStore(
+  clientId: string,
+  clock: Clock,
+  onChange: (previousState: ConnectionState) => void
+): ConnectionStore {
+  let state: ConnectionState = {
+    phase: OPENING,
+    huddle: null,
+    huddleReceivedAt: 0,
+    isEnding: false,
+  };
+  let operationId = 0;
+
+  function setState(change: Partial<ConnectionState>) {
+    const previousState = state;
+    state = { ...state, ...change };
+    if (state.phase !== previousState.phase) operationId++;
+    onChange(previousState);
+  }
+
+  return {
+    getState: () => state,
+    setPhase: phase => setState({ phase }),
+    setEnding: isEnding => setState({ isEnding }),
+    receiveHuddle(huddle) {
+      if (state.huddle && huddle.version < state.huddle.version) return;
+      const phase = getPhaseAfterStatus(state.phase, huddle, clientId);
+      setState({ phase, huddle, huddleReceivedAt: clock.now() });
+    },
+    beginOperation() {
+      const id = ++operationId;
+      return () => id === operationId;
+    },
+  };
+}

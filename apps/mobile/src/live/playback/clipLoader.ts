@@ -1,0 +1,72 @@
+import type { LiveApi } from '../../api/live';
+import type { AudioClip, Services } from '../../services';
+import { runWithTimeout } from '../../voice/timer';
+import type { Segment } from './playbackQueue';
+
+const PREFETCH_SEGMENT_COUNT = 3;
+const LOAD_TIMEOUT_MS = 8000;
+
+interface Load {
+  controller: AbortController;
+  result: AudioClip | 'loading' | 'failed';
+}
+
+export interface ClipLoader {
+  /** Loads the first few of `segments`, and releases every other clip. */
+  prefetch(segments: readonly Segment[]): void;
+  /** The caller owns a returned clip. */
+  takeClip(segment: Segment): AudioClip | 'loading' | 'failed';
+  /** True from a failed load until the next successful one. */
+  isFailing(): boolean;
+}
+
+interface ClipLoaderOptions {
+  liveApi: LiveApi;
+  services: Pick<Services, 'clock' | 'player'>;
+  onChange: () => void;
+}
+
+const getKey = (segment: Segment) => `${segment.turnId}:${segment.index}`;
+
+export function createClipLoader({ liveApi, services, onChange }: ClipLoaderOptions): ClipLoader {
+  const loads = new Map<string, Load>();
+  let isFailing = false;
+
+  async function loadClip(segment: Segment) {
+    const load: Load = { controller: new AbortController(), result: 'loading' };
+    loads.set(getKey(segment), load);
+    const source = liveApi.getSegmentAudio(segment.turnId, segment.index);
+    const clip = await runWithTimeout(services.clock, LOAD_TIMEOUT_MS, load.controller, signal =>
+      services.player.load(source, signal)
+    ).catch(() => null);
+    if (loads.get(getKey(segment)) !== load) {
+      clip?.release();
+      return;
+    }
+    load.result = clip ?? 'failed';
+    isFailing = clip === null;
+    onChange();
+  }
+
+  return {
+    prefetch(segments) {
+      const nextSegments = segments.slice(0, PREFETCH_SEGMENT_COUNT);
+      const nextKeys = nextSegments.map(getKey);
+      for (const [key, { controller, result }] of loads) {
+        if (nextKeys.includes(key)) continue;
+        loads.delete(key);
+        if (typeof result === 'object') result.release();
+        else controller.abort();
+      }
+      for (const segment of nextSegments) {
+        if (!loads.has(getKey(segment))) void loadClip(segment);
+      }
+    },
+    takeClip(segment) {
+      const result = loads.get(getKey(segment))?.result ?? 'loading';
+      if (typeof result === 'object') loads.delete(getKey(segment));
+      return result;
+    },
+    isFailing: () => isFailing,
+  };
+}
