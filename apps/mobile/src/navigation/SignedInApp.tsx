@@ -11,6 +11,7 @@ import { useHuddleEvents } from '../api/huddles';
 import { useConnection } from '../api/useConnection';
 import { useUserEvents } from '../api/user';
 import { usePendingPurchases } from '../credits/hooks/usePendingPurchases';
+import { LiveSessionProvider } from '../live/components/LiveSessionProvider';
 import { useServices } from '../services/ServicesContext';
 import { Sidebar } from './components/Sidebar';
 import { createLinking } from './linking';
@@ -56,7 +57,9 @@ export function SignedInApp({ startsAtHome }: { startsAtHome: boolean }) {
       <View style={styles.columns}>
         {isWide && routeName !== 'CarAudio' && <Sidebar routeName={routeName} />}
         <View style={styles.content}>
-          <RootStack />
+          <LiveSessionProvider>
+            <RootStack />
+          </LiveSessionProvider>
         </View>
       </View>
     </NavigationContainer>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { selectIsPanelBusy } from '../../live/hooks/liveSelectors';
-import type { EndCommand } from '../../live/hooks/useEndHuddle';
 import { useLiveSession, useLiveState } from '../../live/hooks/useLiveState';
 import { useMicrophoneLevel } from '../../live/hooks/useMicrophoneLevel';
 import { useTalkPress } from '../../live/hooks/useTalkPress';
@@ -48,7 +47,7 @@ function CarTalkButton() {
 }
 
 /** The four controls of an active huddle. None of them moves while the huddle runs. */
-export function CarControls({ endCommand }: { endCommand: EndCommand }) {
+export function CarControls({ onEnd }: { onEnd: () => void }) {
   const { t } = useTranslation();
   const session = useLiveSession();
   const isPanelBusy = useLiveState(selectIsPanelBusy);
@@ -65,15 +64,7 @@ export function CarControls({ endCommand }: { endCommand: EndCommand }) {
           onPress={() => session.skipAdvisor()}
         />
       </View>
-      <CarButton
-        isInline
-        icon="stop"
-        color="danger"
-        label={t('live.end')}
-        isLoading={endCommand.isEnding}
-        disabled={endCommand.isEnding}
-        onPress={endCommand.endHuddle}
-      />
+      <CarButton isInline icon="stop" color="danger" label={t('live.end')} onPress={onEnd} />
     </>
   );
 }

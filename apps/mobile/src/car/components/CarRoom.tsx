@@ -112,13 +112,14 @@ export function CarRoom() {
 
   if (phase.name === 'failed')
     return <CarLoadFailure code={phase.code} onRetry={() => void session.load()} />;
-  if (phase.name === 'paused') return <PausedHuddle phase={phase} endCommand={endCommand} />;
+  if (phase.name === 'paused' && !endCommand.isEnding)
+    return <PausedHuddle phase={phase} endCommand={endCommand} />;
   if (phase.name === 'ended') return <EndedHuddle />;
 
   function renderControls() {
-    if (phase.name === 'opening')
+    if (phase.name !== 'active')
       return <CarButton icon="play" label={t('common.loading')} isLoading disabled />;
-    if (!isPlaybackBlocked) return <CarControls endCommand={endCommand} />;
+    if (!isPlaybackBlocked) return <CarControls onEnd={endCommand.endHuddle} />;
     return (
       <CarButton
         isPrimary

@@ -54,7 +54,7 @@ export const live = {
   status: {
     opening: 'Joining the panel',
     reconnecting: 'Reconnecting',
-    paused: 'On hold',
+    ending: 'Wrapping up',
     ended: 'Huddle ended',
     waiting: 'Your turn',
     listening: 'Listening',

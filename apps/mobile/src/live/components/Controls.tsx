@@ -50,7 +50,7 @@ export function Controls({ density, endCommand, isEditingDraft, onCloseDraft }: 
 
   function renderControls() {
     if (isEditingDraft) return <DraftEditor lineCount={isMinimal ? 2 : 5} onClose={onCloseDraft} />;
-    if (phase.name === 'paused') {
+    if (phase.name === 'paused' && !endCommand.isEnding) {
       return <PausePanel phase={phase} endCommand={endCommand} isCompact={isCompact} />;
     }
     if (!isActive) return <ControlsSkeleton />;

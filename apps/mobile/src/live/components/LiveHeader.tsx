@@ -1,20 +1,10 @@
-import {
-  IconButton,
-  layout,
-  radius,
-  space,
-  Spinner,
-  Text,
-  Touchable,
-  useTheme,
-} from '@quintet/design';
+import { IconButton, layout, radius, space, Text, Touchable, useTheme } from '@quintet/design';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { selectIsActive } from '../hooks/liveSelectors';
 import { useCredits } from '../hooks/useCredits';
 import { useElapsedTime } from '../hooks/useElapsedTime';
-import type { EndCommand } from '../hooks/useEndHuddle';
 import { useLiveSession, useLiveState } from '../hooks/useLiveState';
 import { MAX_BAR_FONT_SCALE } from './barFontScale';
 
@@ -41,28 +31,23 @@ function Meter() {
   );
 }
 
-function EndButton({ endHuddle, isEnding }: EndCommand) {
+function EndButton({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
   const { getTint } = useTheme();
   return (
     <Touchable
       aria-label={t('live.end')}
-      disabled={isEnding}
-      onPress={endHuddle}
+      onPress={onPress}
       style={[styles.end, { backgroundColor: getTint('danger') }]}
     >
-      {isEnding ? (
-        <Spinner color="danger" />
-      ) : (
-        <Text variant="smallStrong" color="danger" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {t('live.end')}
-        </Text>
-      )}
+      <Text variant="smallStrong" color="danger" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {t('live.end')}
+      </Text>
     </Touchable>
   );
 }
 
-export function LiveHeader({ endCommand }: { endCommand: EndCommand }) {
+export function LiveHeader({ onEnd }: { onEnd: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const session = useLiveSession();
@@ -95,7 +80,7 @@ export function LiveHeader({ endCommand }: { endCommand: EndCommand }) {
             variant="raised"
             onPress={() => void session.pause()}
           />
-          <EndButton {...endCommand} />
+          <EndButton onPress={onEnd} />
         </>
       )}
     </View>

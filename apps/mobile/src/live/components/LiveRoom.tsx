@@ -43,7 +43,7 @@ export function LiveRoom() {
   if (isDraftOpen && !hasDraft) setIsDraftOpen(false);
   const density = getDensity(size.height, isLargeText);
   const hasPanelColumn = isWide && size.width >= MIN_CONVERSATION_WIDTH + panelColumnWidth;
-  const isPaused = phase.name === 'paused';
+  const isPaused = phase.name === 'paused' && !endCommand.isEnding;
   const hasArc = !hasPanelColumn && (density === 'regular' || (density === 'compact' && !isPaused));
 
   function openDraft() {
@@ -55,7 +55,7 @@ export function LiveRoom() {
   if (phase.name === 'failed') {
     return (
       <>
-        <LiveHeader endCommand={endCommand} />
+        <LiveHeader onEnd={endCommand.endHuddle} />
         <LoadFailure code={phase.code} onRetry={() => void session.load()} />
       </>
     );
@@ -65,7 +65,7 @@ export function LiveRoom() {
     <View style={styles.room} onLayout={event => setSize(event.nativeEvent.layout)}>
       <View style={styles.center}>
         <View style={styles.conversation}>
-          <LiveHeader endCommand={endCommand} />
+          <LiveHeader onEnd={endCommand.endHuddle} />
           {phase.name === 'active' && density !== 'minimal' && (
             <BannerStack>
               <ModeBanner />

@@ -47,7 +47,7 @@ export function PausePanel({ phase, endCommand, isCompact }: PausePanelProps) {
         <Button
           icon="play"
           label={notice.resumeLabel}
-          isDisabled={!notice.isOnline || endCommand.isEnding}
+          isDisabled={!notice.isOnline}
           onPress={resumeHuddle}
         />
       )}
@@ -62,7 +62,6 @@ export function PausePanel({ phase, endCommand, isCompact }: PausePanelProps) {
         <Button
           variant="secondary"
           label={t('live.endAndReview')}
-          isLoading={endCommand.isEnding}
           isDisabled={!notice.isOnline}
           onPress={endCommand.endHuddle}
         />

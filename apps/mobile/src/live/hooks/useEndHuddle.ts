@@ -1,21 +1,26 @@
-import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useLiveSession } from './useLiveState';
 
 export interface EndCommand {
   endHuddle: () => void;
+  /** The session counts as paused until the server answers. Screens show progress instead. */
   isEnding: boolean;
-  /** The server could not be reached, so the huddle is paused instead. */
+  /** The server could not be reached, so the huddle stays paused. */
   hasFailed: boolean;
   clearFailure: () => void;
 }
 
 export function useEndHuddle(): EndCommand {
   const session = useLiveSession();
-  const mutation = useMutation({ mutationFn: () => session.end(), networkMode: 'always' });
+  const [status, setStatus] = useState<'idle' | 'ending' | 'failed'>('idle');
+
   return {
-    endHuddle: () => mutation.mutate(),
-    isEnding: mutation.isPending,
-    hasFailed: mutation.data === false,
-    clearFailure: mutation.reset,
+    endHuddle: () => {
+      setStatus('ending');
+      void session.end().then(hasEnded => setStatus(hasEnded ? 'idle' : 'failed'));
+    },
+    isEnding: status === 'ending',
+    hasFailed: status === 'failed',
+    clearFailure: () => setStatus('idle'),
   };
 }

@@ -25,7 +25,8 @@ export function describeStatus(state: LiveState, t: TFunction): LiveStatus {
   const { phase, activity, isVoiceAudible } = state;
   if (phase.name === 'opening') return describeProgress(t('live.status.opening'));
   if (phase.name === 'ended') return describeSilence(t('live.status.ended'));
-  if (phase.name !== 'active') return describeSilence(t('live.status.paused'));
+  // A pause has a notice of its own, so the status shows in that phase only while the huddle ends.
+  if (phase.name !== 'active') return describeProgress(t('live.status.ending'));
 
   if (activity.name === 'speaking') {
     const name = t(`advisors.${activity.advisorId}.name`);
