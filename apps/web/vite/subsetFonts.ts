@@ -25,12 +25,19 @@ type CodePointRange = readonly [first: number, last: number];
 
 // A browser downloads a subset only when the page shows one of its characters.
 const TEXT_SUBSETS: Record<string, CodePointRange[]> = {
-  latin: [
+  basic: [
     [0x20, 0x7e],
-    [0xa0, 0xff],
-    [0x2010, 0x2026],
-    [0x20ac, 0x20ac],
+    [0xa0, 0xa0],
+    [0xb7, 0xb7],
+    [0xd7, 0xd7],
+    [0x2013, 0x2026],
     [0x2212, 0x2212],
+  ],
+  western: [
+    [0xa1, 0xb6],
+    [0xb8, 0xd6],
+    [0xd8, 0xff],
+    [0x20ac, 0x20ac],
   ],
   extended: [
     [0x100, 0x52f],
