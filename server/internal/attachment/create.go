@@ -2,16 +2,15 @@ package attachment
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"os"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgconn"
 
 	"quintet/server/internal/apperror"
 	"quintet/server/internal/attachment/picture"
+	"quintet/server/internal/postgres"
 )
 
 const uniqueViolation = "23505"
@@ -42,7 +41,7 @@ func (s *Service) Create(ctx context.Context, upload *Upload, attachmentID uuid.
 	created.ID = attachmentID
 	// A commit that is cancelled halfway could store a row whose file Close then removes.
 	err = s.insertAttachment(context.WithoutCancel(ctx), upload.userID, created, read)
-	if failure, ok := errors.AsType[*pgconn.PgError](err); ok && failure.Code == uniqueViolation {
+	if postgres.GetState(err) == uniqueViolation {
 		return s.resolveDuplicateID(ctx, upload, attachmentID)
 	}
 	if err != nil {

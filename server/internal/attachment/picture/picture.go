@@ -39,16 +39,12 @@ type codec struct {
 	decode       func(io.Reader) (image.Image, error)
 }
 
-// Only JPEG is decoded by imaging, which would also decode every frame of an animation.
+// These decode only the first frame of an animation.
 var codecs = map[string]codec{
-	JPEG:         {jpeg.DecodeConfig, decodeUprightJPEG},
+	JPEG:         {jpeg.DecodeConfig, jpeg.Decode},
 	PNG:          {png.DecodeConfig, png.Decode},
 	"image/gif":  {gif.DecodeConfig, gif.Decode},
 	"image/webp": {webp.DecodeConfig, webp.Decode},
-}
-
-func decodeUprightJPEG(reader io.Reader) (image.Image, error) {
-	return imaging.Decode(reader, imaging.Backends(imaging.GO_IMAGE), imaging.AutoOrientation(true))
 }
 
 // IsSupported reports whether Decode reads mimeType.
@@ -75,7 +71,11 @@ func Decode(data []byte, mimeType string) (image.Image, error) {
 	if bitmap.Bounds().Empty() {
 		return nil, apperror.New(apperror.EmptyFile, "image has no pixels")
 	}
-	return scaleDown(bitmap, math.Sqrt(MaxStoredPixelCount/float64(config.Width*config.Height))), nil
+	bitmap = scaleDown(bitmap, math.Sqrt(MaxStoredPixelCount/float64(config.Width*config.Height)))
+	if mimeType == JPEG {
+		bitmap = applyOrientation(bitmap, data)
+	}
+	return bitmap, nil
 }
 
 // Fit scales bitmap down into a square of edgePixels.
