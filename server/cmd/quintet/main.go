@@ -23,6 +23,8 @@ var commands = []command{
 	{"serve", "Apply pending migrations and run the server.", runServe},
 	{"migrate", "Apply pending migrations and exit.", runMigrate},
 	{"grant-credits", "Add credits to an account: grant-credits EMAIL CREDIT_COUNT [PAYMENT_ID]", runGrantCredits},
+	{"check-services", "Try each configured service and say what is wrong.", runCheckServices},
+	{"evaluate-panel", "Measure the configured model on built-in scenarios: evaluate-panel [--transcripts]", runEvaluatePanel},
 }
 
 func main() {

@@ -55,7 +55,7 @@ func (m *PanelModel) shareProbe(ctx context.Context, name string, probe func(con
 // loadModel asks for one token, and asks again for as long as the server says that it is loading.
 func (m *PanelModel) loadModel(ctx context.Context) error {
 	for {
-		err := m.StreamCompletion(ctx, panel.Prompt{User: "Say OK.", MaxTokens: 1}, func(string) error { return nil })
+		_, err := panel.CollectReply(ctx, m, panel.Prompt{User: "Say OK.", MaxTokens: 1})
 		if failure, isFailure := errors.AsType[*chatError](err); isFailure && failure.isLoading() {
 			continue
 		}
@@ -105,18 +105,14 @@ func (m *PanelModel) askForImageColor(ctx context.Context) error {
 		return fmt.Errorf("encode probe image: %w", err)
 	}
 
-	var reply strings.Builder
-	err := m.StreamCompletion(ctx, panel.Prompt{
+	reply, err := panel.CollectReply(ctx, m, panel.Prompt{
 		User:      "What colour is this image? Answer with one English word.",
 		Images:    []attachment.Image{{MIMEType: "image/png", Data: picture.Bytes()}},
 		MaxTokens: probeReplyTokens,
-	}, func(delta string) error {
-		reply.WriteString(delta)
-		return nil
 	})
 	if err != nil && !errors.Is(err, panel.ErrPromptRejected) && !errors.Is(err, panel.ErrReplyTruncated) {
 		return err
 	}
-	m.hasVision.Store(new(strings.Contains(strings.ToLower(reply.String()), "yellow")))
+	m.hasVision.Store(new(strings.Contains(strings.ToLower(reply), "yellow")))
 	return nil
 }

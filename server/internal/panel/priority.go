@@ -82,6 +82,6 @@ func (m deferredModel) collectUntil(
 		case <-callCtx.Done():
 		}
 	}()
-	reply, err = collectReply(callCtx, m.PanelModel, prompt)
+	reply, err = CollectReply(callCtx, m.PanelModel, prompt)
 	return reply, err != nil && callCtx.Err() != nil && ctx.Err() == nil, err
 }

@@ -25,7 +25,7 @@ func (g *Generator) getFreeTokens(task Task) int {
 // completeTask returns the model's whole reply without its reasoning. A truncated reply is kept if it has text.
 func (g *Generator) completeTask(ctx context.Context, task Task) (string, error) {
 	prompt := withReplyLimit(newScribePrompt(task), g.Model.GetContextTokens())
-	reply, err := collectReply(ctx, g.Model, prompt)
+	reply, err := CollectReply(ctx, g.Model, prompt)
 	reply = spoken.RemoveReasoning(reply)
 	if err != nil && (reply == "" || !errors.Is(err, ErrReplyTruncated)) {
 		return "", err
@@ -33,8 +33,8 @@ func (g *Generator) completeTask(ctx context.Context, task Task) (string, error)
 	return reply, nil
 }
 
-// collectReply also returns the text that arrived before an error.
-func collectReply(ctx context.Context, model PanelModel, prompt Prompt) (string, error) {
+// CollectReply returns the whole reply to prompt. It also returns the text that arrived before an error.
+func CollectReply(ctx context.Context, model PanelModel, prompt Prompt) (string, error) {
 	var reply strings.Builder
 	err := model.StreamCompletion(ctx, prompt, func(delta string) error {
 		reply.WriteString(delta)

@@ -24,6 +24,7 @@ const defaultTurn = "That plan rests on %d untested assumptions today. " +
 
 var (
 	candidatePattern = regexp.MustCompile(`most relevant now: (\w+)`)
+	codeWordPattern  = regexp.MustCompile(`^The code word is (\w+)`)
 	turnCounter      atomic.Int64
 )
 
@@ -119,6 +120,8 @@ func getDefaultText(request ChatRequest) string {
 	switch {
 	case request.System == "" && len(request.ImageURLs) > 0:
 		return "Yellow."
+	case codeWordPattern.MatchString(request.User):
+		return codeWordPattern.FindStringSubmatch(request.User)[1]
 	case request.System == "":
 		return "OK."
 	case strings.Contains(request.User, "Write only the title."):

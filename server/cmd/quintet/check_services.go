@@ -1,0 +1,39 @@
+package main
+
+import (
+	"context"
+	"errors"
+	"os"
+
+	"quintet/server/internal/app"
+	"quintet/server/internal/config"
+	"quintet/server/internal/openaicompat"
+	"quintet/server/internal/servicecheck"
+)
+
+func runCheckServices(ctx context.Context, args []string) error {
+	settings, err := config.LoadServices(config.GetEnvironment())
+	if err := errors.Join(rejectArguments(args), err); err != nil {
+		return err
+	}
+	services := app.NewServices(settings)
+	model, _ := services.PanelModel.(*openaicompat.PanelModel)
+	return servicecheck.Run(ctx, os.Stdout,
+		servicecheck.Check{Name: "PostgreSQL", Run: checkDatabase},
+		servicecheck.NewModelCheck(model),
+		servicecheck.NewVoiceCheck(services.VoiceSynth),
+		servicecheck.NewTranscriberCheck(services.Transcriber, services.VoiceSynth),
+	)
+}
+
+func checkDatabase(ctx context.Context) (string, error) {
+	if os.Getenv("DATABASE_URL") == "" {
+		return "", servicecheck.NewAbsentError("DATABASE_URL")
+	}
+	pool, err := connectDatabase(ctx)
+	if err != nil {
+		return "", err
+	}
+	pool.Close()
+	return "connected", nil
+}
