@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"net"
 	"os"
+	"path/filepath"
 	"strconv"
 
 	"github.com/caarlos0/env/v11"
@@ -66,6 +67,9 @@ func LoadServer(environment Environment) (Server, error) {
 	}
 	if server.Database.MaxConnectionCount < minDatabaseConnectionCount {
 		err = errors.Join(err, fmt.Errorf("DATABASE_MAX_CONNECTIONS must be at least %d", minDatabaseConnectionCount))
+	}
+	if _, statErr := os.Stat(filepath.Join(server.WebDir, "index.html")); server.WebDir != "" && statErr != nil {
+		err = errors.Join(err, fmt.Errorf("WEB_DIR must hold the built web client: %w", statErr))
 	}
 	return server, err
 }

@@ -87,6 +87,26 @@ func (c *Client) StartHuddle(topic string) api.Huddle {
 	return Decode[api.Huddle](c.t, c.Post("/huddles", api.HuddleCreation{ID: uuid.New(), ClientID: "test-client", Topic: topic}))
 }
 
+// SetGlassesLinked changes the user's glassesLinked setting.
+func (c *Client) SetGlassesLinked(isLinked bool) {
+	c.t.Helper()
+	Decode[api.User](c.t, c.Patch("/me", api.UserUpdate{Settings: &api.SettingsUpdate{GlassesLinked: &isLinked}}))
+}
+
+// CreateGlassesCode turns glassesLinked on and returns a link code.
+func (c *Client) CreateGlassesCode() string {
+	c.t.Helper()
+	c.SetGlassesLinked(true)
+	return Decode[api.GlassesCode](c.t, c.Post("/glasses/code", nil)).Code
+}
+
+// LinkGlasses returns a Client with a glasses token of the same user.
+func (c *Client) LinkGlasses() *Client {
+	c.t.Helper()
+	link := Decode[api.GlassesLink](c.t, c.Post("/glasses/link", api.GlassesLinkRequest{Code: c.CreateGlassesCode()}))
+	return NewClient(c.t, c.baseURL, link.Token)
+}
+
 // Get sends a GET request.
 func (c *Client) Get(path string) Response { return c.Send(http.MethodGet, path, "", nil) }
 

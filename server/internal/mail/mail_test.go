@@ -1,0 +1,126 @@
+package mail_test
+
+import (
+	"bytes"
+	"io"
+	"net"
+	netmail "net/mail"
+	"testing"
+
+	"github.com/emersion/go-sasl"
+	"github.com/emersion/go-smtp"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"quintet/server/internal/apperror"
+	"quintet/server/internal/mail"
+)
+
+const (
+	sender           = "Quintet <quintet@example.com>"
+	refusedRecipient = "refused@example.com"
+)
+
+type delivery struct {
+	credentials, recipient string
+	content                []byte
+}
+
+type smtpSession struct {
+	delivery   delivery
+	deliveries chan<- delivery
+}
+
+func (s *smtpSession) AuthMechanisms() []string { return []string{sasl.Plain} }
+
+func (s *smtpSession) Auth(string) (sasl.Server, error) {
+	return sasl.NewPlainServer(func(_, username, password string) error {
+		s.delivery.credentials = username + " " + password
+		return nil
+	}), nil
+}
+
+func (s *smtpSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
+	if recipient == refusedRecipient {
+		return &smtp.SMTPError{Code: 451, Message: "<" + recipient + "> is greylisted"}
+	}
+	s.delivery.recipient = recipient
+	return nil
+}
+
+func (s *smtpSession) Data(content io.Reader) (err error) {
+	s.delivery.content, err = io.ReadAll(content)
+	s.deliveries <- s.delivery
+	return err
+}
+
+func (*smtpSession) Mail(string, *smtp.MailOptions) error { return nil }
+func (*smtpSession) Reset()                               {}
+func (*smtpSession) Logout() error                        { return nil }
+
+// startSMTPServer listens on loopback without TLS.
+func startSMTPServer(t *testing.T) (address string, deliveries chan delivery) {
+	deliveries = make(chan delivery, 1)
+	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
+		return &smtpSession{deliveries: deliveries}, nil
+	}))
+	server.AllowInsecureAuth = true
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	go func() { _ = server.Serve(listener) }()
+	t.Cleanup(func() { _ = server.Close() })
+	return listener.Addr().String(), deliveries
+}
+
+func sendCode(t *testing.T, smtpURL, recipient string) error {
+	mailer, err := mail.New(smtpURL, sender)
+	require.NoError(t, err)
+	return mailer.SendSignInCode(t.Context(), recipient, "042137")
+}
+
+func TestCodeReachesTheRecipient(t *testing.T) {
+	address, deliveries := startSMTPServer(t)
+
+	require.NoError(t, sendCode(t, "smtp://"+address, "user@example.com"))
+
+	received := <-deliveries
+	message, err := netmail.ReadMessage(bytes.NewReader(received.content))
+	require.NoError(t, err)
+	assert.Equal(t, "user@example.com", received.recipient)
+	assert.Equal(t, "042137 is your Quintet code", message.Header.Get("Subject"))
+	assert.Contains(t, string(received.content), "Your Quintet sign-in code is 042137")
+}
+
+func TestCredentialsComeFromTheURL(t *testing.T) {
+	address, deliveries := startSMTPServer(t)
+
+	require.NoError(t, sendCode(t, "smtp://mailer:p%40ss@"+address, "user@example.com"))
+
+	assert.Equal(t, "mailer p@ss", (<-deliveries).credentials)
+}
+
+func TestImplicitTLSNeverFallsBackToPlainText(t *testing.T) {
+	address, deliveries := startSMTPServer(t)
+
+	err := sendCode(t, "smtps://"+address, "user@example.com")
+
+	assert.Equal(t, apperror.Unavailable, apperror.GetCode(err))
+	assert.Empty(t, deliveries)
+}
+
+func TestRefusalKeepsItsCauseButNotTheAddress(t *testing.T) {
+	address, _ := startSMTPServer(t)
+
+	err := sendCode(t, "smtp://"+address, refusedRecipient)
+
+	require.ErrorContains(t, err, "greylisted")
+	assert.NotContains(t, err.Error(), refusedRecipient)
+}
+
+func TestNewNamesTheInvalidSetting(t *testing.T) {
+	_, urlErr := mail.New("mail.example.com:587", sender)
+	_, senderErr := mail.New("smtp://127.0.0.1", "Quintet")
+
+	assert.ErrorContains(t, urlErr, "SMTP_URL")
+	assert.ErrorContains(t, senderErr, "MAIL_FROM")
+}
