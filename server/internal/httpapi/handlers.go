@@ -18,8 +18,6 @@ import (
 
 // Handlers implements api.StrictServerInterface. A returned error becomes an Error response.
 type Handlers struct {
-	api.StrictServerInterface
-
 	Attachments   *attachment.Service
 	Auth          *auth.Service
 	Clock         clock.Clock
@@ -35,3 +33,5 @@ type Handlers struct {
 	// IsDraining fails the readiness check from the start of a shutdown.
 	IsDraining *atomic.Bool
 }
+
+var _ api.StrictServerInterface = (*Handlers)(nil)

@@ -28,8 +28,8 @@ const (
 	maxDocumentBytes       = 20 << 20
 )
 
-// maxUploadBytes lists the multipart operations. Their handlers stream and check the body.
-var maxUploadBytes = map[string]int64{
+// MaxUploadBytes lists the multipart operations. Their handlers stream and check the body.
+var MaxUploadBytes = map[string]int64{
 	"transcribeChunk":  speech.MaxChunkBytes + multipartOverheadBytes,
 	"createAttachment": maxDocumentBytes + multipartOverheadBytes,
 }
@@ -58,7 +58,7 @@ func validateRequest(c *gin.Context, route *routers.Route) error {
 	if err != nil || !isStorableText(query) {
 		return apperror.New(apperror.InvalidRequest, "query must be percent-encoded UTF-8 without NUL")
 	}
-	maxBytes, isUpload := maxUploadBytes[route.Operation.OperationID]
+	maxBytes, isUpload := MaxUploadBytes[route.Operation.OperationID]
 	if isUpload {
 		c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxBytes)
 	} else if err := bufferJSONBody(c); err != nil {

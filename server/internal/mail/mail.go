@@ -86,6 +86,17 @@ func isLoopback(host string) bool {
 	return host == "localhost" || address.IsLoopback()
 }
 
+// CheckConnection connects and authenticates without sending mail.
+func (m *Mailer) CheckConnection(ctx context.Context) error {
+	ctx, cancel := context.WithTimeout(ctx, sendTimeout)
+	defer cancel()
+	connection, err := m.client.DialToSMTPClientWithContext(ctx)
+	if err != nil {
+		return fmt.Errorf("connect to SMTP_URL: %w", err)
+	}
+	return m.client.CloseWithSMTPClient(connection)
+}
+
 // SendSignInCode implements auth.Mailer.
 func (m *Mailer) SendSignInCode(ctx context.Context, email, code string) error {
 	message := gomail.NewMsg()

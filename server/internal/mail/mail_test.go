@@ -124,3 +124,12 @@ func TestNewNamesTheInvalidSetting(t *testing.T) {
 	assert.ErrorContains(t, urlErr, "SMTP_URL")
 	assert.ErrorContains(t, senderErr, "MAIL_FROM")
 }
+
+func TestCheckConnectionSendsNoMail(t *testing.T) {
+	address, deliveries := startSMTPServer(t)
+	mailer, err := mail.New("smtp://mailer:password@"+address, sender)
+	require.NoError(t, err)
+
+	assert.NoError(t, mailer.CheckConnection(t.Context()))
+	assert.Empty(t, deliveries)
+}

@@ -3,7 +3,6 @@ package openaicompat
 import (
 	"bytes"
 	"context"
-	"errors"
 	"fmt"
 	"net/http"
 
@@ -32,22 +31,11 @@ func (t *Transcriber) Transcribe(ctx context.Context, audio speech.Audio) (strin
 		Reader:   bytes.NewReader(audio.Data),
 		Format:   openai.AudioResponseFormatJSON,
 	})
-	if isAudioRejection(err) {
+	if status := GetStatusCode(err); status == http.StatusBadRequest || status == http.StatusUnsupportedMediaType {
 		return "", fmt.Errorf("%w: %w", speech.ErrAudioRejected, err)
 	}
 	if err != nil {
 		return "", fmt.Errorf("request transcription: %w", err)
 	}
 	return response.Text, nil
-}
-
-func isAudioRejection(err error) bool {
-	status := 0
-	if apiError, ok := errors.AsType[*openai.APIError](err); ok {
-		status = apiError.HTTPStatusCode
-	}
-	if requestError, ok := errors.AsType[*openai.RequestError](err); ok {
-		status = requestError.HTTPStatusCode
-	}
-	return status == http.StatusBadRequest || status == http.StatusUnsupportedMediaType
 }
