@@ -29,6 +29,8 @@ type Subscriber interface {
 
 // Listen delivers events on a connection of its own, and reconnects, until ctx is cancelled.
 func Listen(ctx context.Context, config *pgx.ConnConfig, logger *slog.Logger, subscriber Subscriber) {
+	config = config.Copy()
+	config.RuntimeParams["application_name"] = "quintet events"
 	for {
 		err := receiveEvents(ctx, config, subscriber)
 		if ctx.Err() != nil {

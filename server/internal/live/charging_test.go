@@ -1,0 +1,160 @@
+package live_test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"quintet/server/internal/apperror"
+	"quintet/server/internal/huddle"
+	"quintet/server/internal/live"
+)
+
+func TestCompletedMinutesAreChargedAsTheyCompleteAndTheStartedOneAtTheEnd(t *testing.T) {
+	f := newFixture(t, 30)
+	ref, _ := f.start()
+
+	f.advance(time.Second)
+	require.Equal(t, 30, f.getBalance())
+	f.advance(2*time.Minute + 9*time.Second)
+	require.Equal(t, 28, f.getBalance())
+	f.end(ref)
+	require.Equal(t, 27, f.getBalance())
+}
+
+func TestEndChargesTheSameIfTheMeterNeverRan(t *testing.T) {
+	f := newFixture(t, 30)
+	ref, _ := f.start()
+
+	f.clock.advance(2*time.Minute + 10*time.Second)
+	f.end(ref)
+
+	require.Equal(t, 27, f.getBalance())
+}
+
+func TestPaidSecondsCarryOverToTheNextResume(t *testing.T) {
+	f := newFixture(t, 30)
+	ref, _ := f.start()
+	f.advance(10 * time.Second)
+	f.pause(ref)
+	f.advance(time.Hour)
+
+	f.resume(ref, phone)
+	f.join(ref)
+	f.advance(50 * time.Second)
+	f.pause(ref)
+
+	require.Equal(t, 29, f.getBalance())
+	require.Equal(t, 60, f.getSecondsUsed(ref))
+}
+
+func TestTimeNeverPassesWhatTheCreditsPayFor(t *testing.T) {
+	f := newFixture(t, 2)
+	ref, device := f.start()
+
+	f.advance(10 * time.Minute)
+
+	require.Equal(t, huddle.OutOfCredits, f.waitForPause(device))
+	require.Equal(t, 120, f.getSecondsUsed(ref))
+	require.Equal(t, 0, f.getBalance())
+}
+
+func TestPaidTimeCanBeUsedAtABalanceOfZeroUntilItRunsOut(t *testing.T) {
+	f := newFixture(t, 1)
+	ref, _ := f.start()
+	f.advance(10 * time.Second)
+	f.pause(ref)
+	f.resume(ref, phone)
+	f.join(ref)
+
+	f.advance(49 * time.Second)
+	require.Equal(t, huddle.Active, f.get(ref).Status)
+	f.advance(time.Second)
+	require.Equal(t, huddle.OutOfCredits, f.get(ref).PauseReason)
+}
+
+func TestCommandsWithoutCreditOrPaidTimeAreOutOfCredits(t *testing.T) {
+	f := newFixture(t, 1)
+	ref, _ := f.start()
+	f.advance(time.Minute)
+
+	_, createErr := f.CreateHuddle(f.ctx, f.newCreation())
+	_, resumeErr := f.ResumeHuddle(f.ctx, ref, live.Resumption{Client: phone})
+	_, turnErr := f.CreateTurn(f.ctx, ref, f.newTurn(ref))
+
+	for _, err := range []error{createErr, resumeErr, turnErr} {
+		requireCode(t, apperror.OutOfCredits, err)
+	}
+}
+
+func TestPurchaseInTheLastMinuteKeepsTheHuddleActive(t *testing.T) {
+	f := newFixture(t, 1)
+	ref, _ := f.start()
+	f.advance(59 * time.Second)
+
+	f.grant(30)
+	f.advance(2 * time.Second)
+
+	require.Equal(t, huddle.Active, f.get(ref).Status)
+	require.Equal(t, 30, f.getBalance())
+}
+
+func TestDeletingAnActiveHuddleChargesTheStartedMinute(t *testing.T) {
+	f := newFixture(t, 30)
+	ref, _ := f.start()
+	f.advance(61 * time.Second)
+
+	require.NoError(t, f.DeleteHuddle(f.ctx, ref))
+
+	require.Equal(t, 28, f.getBalance())
+}
+
+func TestDisconnectIsChargedToTheLastHeartbeat(t *testing.T) {
+	f := newFixture(t, 30)
+	ref, device := f.start()
+	f.advance(50 * time.Second)
+
+	device.disconnect()
+	f.advance(14 * time.Second)
+	require.Equal(t, huddle.Active, f.get(ref).Status)
+	f.advance(time.Second)
+
+	require.Equal(t, huddle.Disconnected, f.get(ref).PauseReason)
+	require.Equal(t, 50, f.getSecondsUsed(ref))
+	require.Equal(t, 29, f.getBalance())
+}
+
+func TestHuddleThatIsNeverJoinedIsChargedFifteenSeconds(t *testing.T) {
+	f := newFixture(t, 30)
+	ref := f.create(f.newCreation())
+
+	f.advance(time.Hour)
+
+	require.Equal(t, huddle.Disconnected, f.get(ref).PauseReason)
+	require.Equal(t, 15, f.getSecondsUsed(ref))
+}
+
+func TestResumeAfterACrashDoesNotChargeTheDowntime(t *testing.T) {
+	f := newFixture(t, 30)
+	ref, device := f.start()
+	f.advance(70 * time.Second)
+	device.disconnect()
+
+	f.clock.advance(time.Hour)
+	resumed := f.startInstance().resume(ref, phone)
+
+	require.Equal(t, 70, resumed.GetSecondsUsed(f.clock.Now()))
+	require.Equal(t, 28, f.getBalance())
+}
+
+func TestWaitingForTheModelToLoadIsNotCharged(t *testing.T) {
+	f := newFixture(t, 30)
+	f.panel.load = func() { f.clock.advance(30 * time.Second) }
+
+	ref, _ := f.start()
+	f.advance(40 * time.Second)
+
+	require.Equal(t, 40, f.getSecondsUsed(ref))
+	require.Equal(t, 30, f.getBalance())
+}
