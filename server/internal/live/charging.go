@@ -78,11 +78,9 @@ func (c *change) pauseForModelFailure(ctx context.Context) error {
 	if err := c.pause(ctx, huddle.PanelUnavailable, activeTime); err != nil || activeTime == wholeMinutes {
 		return err
 	}
-	chargedMinutes := c.ChargedMinutes
 	isRefunded, err := c.account.RefundMinute(ctx, c.ID, c.now)
 	if isRefunded {
 		c.rewindTo(wholeMinutes)
-		c.ChargedMinutes = chargedMinutes - 1
 	}
 	return err
 }

@@ -95,7 +95,7 @@ type Resumption struct {
 // ResumeHuddle makes the client the audio device. If it is that already, the epoch stays.
 func (s *Service) ResumeHuddle(ctx context.Context, ref huddle.Ref, resumption Resumption) (huddle.Huddle, error) {
 	return s.changeHuddle(ctx, ref, func(c *change) error {
-		if err := c.checkAutomaticResume(resumption); err != nil {
+		if err := c.checkAutomaticResume(ctx, resumption); err != nil {
 			return err
 		}
 		if c.Status == huddle.Active && c.ClientID == resumption.Client.ID {
@@ -124,7 +124,7 @@ func (s *Service) ResumeHuddle(ctx context.Context, ref huddle.Ref, resumption R
 	})
 }
 
-func (c *change) checkAutomaticResume(resumption Resumption) error {
+func (c *change) checkAutomaticResume(ctx context.Context, resumption Resumption) error {
 	if resumption.ExpectedEpoch == nil {
 		return nil
 	}
@@ -134,8 +134,13 @@ func (c *change) checkAutomaticResume(resumption Resumption) error {
 			return err
 		}
 	}
-	if c.Status == huddle.Ended || c.PauseReason == huddle.OtherHuddle {
-		return apperror.New(apperror.HuddleNotActive, "huddle %s was ended, or paused for another huddle", c.ID)
+	active, err := huddle.LockActive(ctx, c.tx, c.UserID)
+	if isFailure(err) {
+		return err
+	}
+	isOtherActive := err == nil && active.ID != c.ID
+	if c.Status == huddle.Ended || c.PauseReason == huddle.OtherHuddle || isOtherActive {
+		return apperror.New(apperror.HuddleNotActive, "huddle %s was ended, or left for another huddle", c.ID)
 	}
 	return nil
 }

@@ -34,7 +34,7 @@ func (s *Service) CreateTurn(ctx context.Context, ref huddle.Ref, creation TurnC
 	}
 	var turn huddle.Turn
 	_, err := s.changeHuddle(ctx, ref, func(c *change) (err error) {
-		if turn, err = c.getUserTurn(ctx, creation.ID); apperror.GetCode(err) != apperror.NotFound {
+		if turn, err = c.getUserTurn(ctx, creation.ID, false); apperror.GetCode(err) != apperror.NotFound {
 			return err
 		}
 		if err := c.checkActive(creation.Epoch); err != nil {
@@ -54,7 +54,7 @@ func (s *Service) CreateTurn(ctx context.Context, ref huddle.Ref, creation TurnC
 // ShareAttachment adds a user turn with the attachment's id, once. An active huddle starts a round.
 func (s *Service) ShareAttachment(ctx context.Context, userID, huddleID, attachmentID uuid.UUID) error {
 	_, err := s.changeHuddle(ctx, huddle.Ref{ID: huddleID, UserID: userID}, func(c *change) error {
-		if _, err := c.getUserTurn(ctx, attachmentID); apperror.GetCode(err) != apperror.NotFound {
+		if _, err := c.getUserTurn(ctx, attachmentID, true); apperror.GetCode(err) != apperror.NotFound {
 			return err
 		}
 		_, err := c.addUserTurn(ctx, huddle.Turn{ID: attachmentID, Source: typedSource, AttachmentID: &attachmentID})
@@ -67,10 +67,10 @@ func (s *Service) ShareAttachment(ctx context.Context, userID, huddleID, attachm
 }
 
 // getUserTurn returns apperror.NotFound if turnID is free in this huddle, and apperror.IDConflict if
-// an advisor turn or a round without a user turn has it.
-func (c *change) getUserTurn(ctx context.Context, turnID uuid.UUID) (huddle.Turn, error) {
+// another kind of turn or a round without a user turn has it.
+func (c *change) getUserTurn(ctx context.Context, turnID uuid.UUID, hasAttachment bool) (huddle.Turn, error) {
 	turn, err := huddle.GetTurn(ctx, c.tx, c.UserID, c.ID, turnID)
-	if err == nil && turn.Speaker == huddle.User {
+	if err == nil && turn.Speaker == huddle.User && (turn.AttachmentID != nil) == hasAttachment {
 		return turn, nil
 	}
 	if apperror.GetCode(err) == apperror.NotFound {
