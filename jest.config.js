@@ -4,6 +4,7 @@ const path = require('node:path');
 const UNTRANSPILED_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
+  '@notifee',
   '@react-navigation',
   'standard-navigation',
   'uuid',

@@ -1,18 +1,16 @@
 import Speech from '@mhpdev/react-native-speech';
 import { i18n } from '../i18n';
 import type { SpeechAnnouncer } from '../services';
-import type { PhoneAudioSession } from './audioSession';
 
 // No event follows an utterance that a call or a missing speech engine cut off.
 const UTTERANCE_TIMEOUT_MS = 20_000;
 
-export function createAnnouncer(audioSession: PhoneAudioSession): SpeechAnnouncer {
+export function createAnnouncer(): SpeechAnnouncer {
   const pendingUtterances = new Set<() => void>();
 
   return {
     speak: text =>
       new Promise(resolve => {
-        audioSession.activate();
         // The library's `ducking` and `silentMode` options would end a running recording on iOS.
         const utteranceId = Speech.speak(text, { language: i18n.language }).catch(() => finish());
         const subscriptions = [Speech.onFinish, Speech.onError].map(addListener =>

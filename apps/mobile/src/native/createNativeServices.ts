@@ -22,7 +22,7 @@ export function createNativeServices(serverUrl: string | undefined): Services {
   return {
     serverUrl: serverUrl.replace(/\/+$/, ''),
     basePath: '',
-    announcer: createAnnouncer(audioSession),
+    announcer: createAnnouncer(),
     audioSession,
     billing: null,
     clock: systemClock,

@@ -6,7 +6,6 @@ import notifee, {
 } from '@notifee/react-native';
 import { AppState } from 'react-native';
 import type { NotificationAction, NotificationContent, OngoingNotification } from '../services';
-import { createTaskQueue } from '../services/taskQueue';
 import { requestNotificationAccess } from './permissions';
 
 const NOTIFICATION_ID = 'huddle';
@@ -53,7 +52,6 @@ async function displayNotification(
 
 /** Android only. Call it once, at start-up: Notifee needs its handlers before any component. */
 export function createNotification(): OngoingNotification {
-  const enqueueTask = createTaskQueue();
   const listeners = new Set<(action: NotificationAction) => void>();
   let serviceTypes: AndroidForegroundServiceType[] | null = null;
   let finishServiceTask: (() => void) | null = null;
@@ -77,24 +75,22 @@ export function createNotification(): OngoingNotification {
   );
 
   return {
-    show: content =>
-      enqueueTask(async () => {
-        // Android ends an app that starts a service, or adds the microphone, in the background.
-        if (AppState.currentState === 'active') {
-          serviceTypes = getServiceTypes(content.usesMicrophone);
-        }
-        if (!serviceTypes) return;
-        await displayNotification(content, serviceTypes);
-        // The service runs without this permission; only its notification is hidden.
-        accessRequest ??= requestNotificationAccess();
-      }),
-    hide: () =>
-      enqueueTask(async () => {
-        if (!serviceTypes) return;
-        serviceTypes = null;
-        finishServiceTask?.();
-        await notifee.stopForegroundService();
-      }),
+    async show(content) {
+      // Android ends an app that starts a service, or adds the microphone, in the background.
+      if (AppState.currentState === 'active') {
+        serviceTypes = getServiceTypes(content.usesMicrophone);
+      }
+      if (!serviceTypes) return;
+      await displayNotification(content, serviceTypes);
+      // The service runs without this permission; only its notification is hidden.
+      accessRequest ??= requestNotificationAccess();
+    },
+    async hide() {
+      if (!serviceTypes) return;
+      serviceTypes = null;
+      finishServiceTask?.();
+      await notifee.stopForegroundService();
+    },
     subscribe(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);

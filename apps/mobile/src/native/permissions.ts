@@ -8,10 +8,12 @@ import {
   type Permission,
 } from 'react-native-permissions';
 import type { Permissions } from '../services';
-import { createTaskQueue } from '../services/taskQueue';
+import { runExclusive } from '../voice/runExclusive';
 
 // Android denies a request that arrives while another one's dialog is open.
-const enqueueRequest = createTaskQueue();
+function enqueueRequest<Result>(showDialog: () => Promise<Result>): Promise<Result> {
+  return runExclusive(permissions, showDialog);
+}
 
 async function requestPermission(permission: Permission): Promise<boolean> {
   return (await enqueueRequest(() => request(permission))) === RESULTS.GRANTED;

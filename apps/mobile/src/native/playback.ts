@@ -1,5 +1,5 @@
 import { createSound } from 'react-native-nitro-sound';
-import { createTaskQueue } from '../services/taskQueue';
+import { runExclusive } from '../voice/runExclusive';
 
 const END_EVENT_TIMEOUT_MS = 3000;
 
@@ -14,7 +14,6 @@ export interface Playback {
 /** Plays the file at `path` once, on its own native player, so that no late event reaches another. */
 export function startPlayback(path: string, speed: number): Playback {
   const sound = createSound();
-  const enqueueTask = createTaskQueue();
   let state: 'playing' | 'paused' | 'finished' = 'playing';
   let durationMs = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -46,7 +45,7 @@ export function startPlayback(path: string, speed: number): Playback {
 
   // The native player rejects a command that arrives before it has started.
   function runCommand(command: () => Promise<unknown>): void {
-    enqueueTask(command).catch(finish);
+    runExclusive(sound, command).catch(finish);
   }
 
   sound.addPlaybackEndListener(() => finish());

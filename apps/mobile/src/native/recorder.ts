@@ -7,7 +7,6 @@ import {
   type AudioSet,
 } from 'react-native-nitro-sound';
 import type { AudioRecorder, RecordedChunk } from '../services';
-import { createTaskQueue } from '../services/taskQueue';
 import type { PhoneAudioSession } from './audioSession';
 import { describeFile } from './files';
 import { CHUNK_DIRECTORY, createPath, removePath } from './paths';
@@ -58,7 +57,6 @@ async function startChunk(onLevel: LevelListener): Promise<FinishChunk> {
 }
 
 export function createRecorder(audioSession: PhoneAudioSession): AudioRecorder {
-  const enqueueTask = createTaskQueue();
   let recording: { onLevel: LevelListener; finishChunk: FinishChunk } | null = null;
 
   async function startRecording(onLevel: LevelListener): Promise<void> {
@@ -83,18 +81,16 @@ export function createRecorder(audioSession: PhoneAudioSession): AudioRecorder {
   }
 
   return {
-    start: onLevel =>
-      enqueueTask(async () => {
-        if (recording) throw new Error('start was called while recording');
-        audioSession.activate();
-        await startRecording(onLevel);
-      }),
-    cutChunk: () => enqueueTask(cutChunk),
-    stop: () =>
-      enqueueTask(async () => {
-        const finishChunk = recording?.finishChunk;
-        recording = null;
-        return finishChunk ? finishChunk().catch(() => null) : null;
-      }),
+    async start(onLevel) {
+      if (recording) throw new Error('start was called while recording');
+      audioSession.activate();
+      await startRecording(onLevel);
+    },
+    cutChunk,
+    async stop() {
+      const finishChunk = recording?.finishChunk;
+      recording = null;
+      return finishChunk ? finishChunk().catch(() => null) : null;
+    },
   };
 }

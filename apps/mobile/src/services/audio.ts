@@ -6,13 +6,17 @@ export interface RecordedChunk {
   durationMs: number;
 }
 
+/** The caller waits for each call to settle before it makes the next. */
 export interface AudioRecorder {
   /**
    * Opens the microphone with echo cancellation. `onLevel` receives the input level in dBFS every
-   * 50 ms or less. Levels stop while the operating system interrupts the recording.
+   * 50 ms or less.
    */
   start(onLevel: (levelDb: number) => void): Promise<void>;
-  /** Closes the current file and continues in a new one. The caller owns the returned file. */
+  /**
+   * Closes the current file and continues in a new one. The caller owns the returned file. Rejects
+   * if the file has no frame yet; the recording goes on.
+   */
   cutChunk(): Promise<RecordedChunk>;
   /** Releases the microphone. Resolves to null if nothing was being recorded. */
   stop(): Promise<RecordedChunk | null>;
@@ -40,7 +44,10 @@ export class PlaybackBlockedError extends Error {}
 
 export type AudioSessionEvent = 'interruptionBegan' | 'interruptionEnded' | 'routeLost';
 
-/** Reports calls and disconnected headsets. */
+/**
+ * Reports calls and disconnected headsets. On a phone, a subscription also holds the audio focus
+ * from the first sound on. `interruptionEnded` does not follow if another player took over.
+ */
 export interface AudioSession {
   subscribe(listener: (event: AudioSessionEvent) => void): () => void;
 }

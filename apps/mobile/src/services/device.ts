@@ -50,9 +50,12 @@ export interface NotificationContent {
   usesMicrophone: boolean;
 }
 
-/** On Android this is the foreground service that keeps a huddle running in the background. */
+/**
+ * On Android this is the foreground service that keeps a huddle running in the background. The
+ * caller waits for each call to settle before it makes the next.
+ */
 export interface OngoingNotification {
-  /** Shows the notification, or updates it silently. */
+  /** Shows the notification, or updates it silently. In the background it only updates. */
   show(content: NotificationContent): Promise<void>;
   hide(): Promise<void>;
   subscribe(listener: (action: NotificationAction) => void): () => void;

@@ -1,5 +1,4 @@
 import type { AudioRecorder, RecordedChunk } from '@quintet/mobile/src/services';
-import { createTaskQueue } from '@quintet/mobile/src/services/taskQueue';
 import type { BrowserAudioSession } from './audioSession';
 import { saveDurableFile } from './files';
 import { openMicrophone, type Microphone } from './microphone';
@@ -27,32 +26,28 @@ function startChunk(stream: MediaStream): FinishChunk {
 }
 
 export function createRecorder(audioSession: BrowserAudioSession): AudioRecorder {
-  const enqueueTask = createTaskQueue();
   let microphone: Microphone | null = null;
   let finishChunk: FinishChunk | null = null;
 
   return {
-    start: onLevel =>
-      enqueueTask(async () => {
-        if (microphone) throw new Error('start was called while recording');
-        microphone = await openMicrophone(onLevel, audioSession);
-        finishChunk = startChunk(microphone.stream);
-      }),
-    cutChunk: () =>
-      enqueueTask(() => {
-        if (!microphone || !finishChunk) throw new Error('cutChunk was called before start');
-        const finishPreviousChunk = finishChunk;
-        // The next recorder starts first, so that no sample falls between the two files.
-        finishChunk = microphone.stream.active ? startChunk(microphone.stream) : null;
-        return finishPreviousChunk();
-      }),
-    stop: () =>
-      enqueueTask(() => {
-        const chunk = finishChunk?.() ?? Promise.resolve(null);
-        microphone?.close();
-        microphone = null;
-        finishChunk = null;
-        return chunk;
-      }),
+    async start(onLevel) {
+      if (microphone) throw new Error('start was called while recording');
+      microphone = await openMicrophone(onLevel, audioSession);
+      finishChunk = startChunk(microphone.stream);
+    },
+    async cutChunk() {
+      if (!microphone || !finishChunk) throw new Error('cutChunk was called before start');
+      const finishPreviousChunk = finishChunk;
+      // The next recorder starts first, so that no sample falls between the two files.
+      finishChunk = microphone.stream.active ? startChunk(microphone.stream) : null;
+      return finishPreviousChunk();
+    },
+    stop() {
+      const chunk = finishChunk?.() ?? Promise.resolve(null);
+      microphone?.close();
+      microphone = null;
+      finishChunk = null;
+      return chunk;
+    },
   };
 }
