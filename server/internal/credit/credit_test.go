@@ -45,7 +45,6 @@ type fixture struct {
 }
 
 func newFixture(t *testing.T) fixture {
-	t.Parallel()
 	pool, verifier := testdb.New(t), &packVerifier{}
 	return fixture{credit.NewService(pool, clock.System{}, verifier), t, pool, testdb.InsertUser(t, pool), verifier}
 }

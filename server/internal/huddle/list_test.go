@@ -23,7 +23,6 @@ type fixture struct {
 }
 
 func newFixture(t *testing.T) fixture {
-	t.Parallel()
 	pool := testdb.New(t)
 	return fixture{t, pool, testdb.InsertUser(t, pool)}
 }

@@ -59,7 +59,7 @@ func TestModelFailureKeepsTheWholeMinutesOfAStretchWithATranscript(t *testing.T)
 	ref, _ := f.start()
 	device := f.resumeWithoutReply(ref)
 	f.advance(3*time.Minute + 10*time.Second)
-	_, err := f.pool.Exec(f.ctx, `UPDATE huddles SET last_transcribed_at = $1`, f.clock.Now())
+	_, err := f.pool.Exec(f.ctx, `UPDATE huddles SET last_transcribed_at = $2 WHERE id = $1`, ref.ID, f.clock.Now())
 	require.NoError(t, err)
 
 	f.failNextRound(ref, device)

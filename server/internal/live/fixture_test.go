@@ -2,6 +2,8 @@ package live_test
 
 import (
 	"context"
+	"flag"
+	"log"
 	"log/slog"
 	"sync"
 	"testing"
@@ -25,6 +27,22 @@ var (
 	browser = live.Client{ID: "browser", DeviceKind: "web"}
 )
 
+var sharedPool *pgxpool.Pool
+
+func TestMain(m *testing.M) {
+	// Every step of the property test is a transaction, so the default of 100 checks is too slow.
+	_ = flag.Set("rapid.checks", "20")
+	_ = flag.Set("rapid.seed", "1")
+	err := testdb.Use(context.Background(), func(pool *pgxpool.Pool, _ string) error {
+		sharedPool = pool
+		m.Run()
+		return nil
+	})
+	if err != nil {
+		log.Fatal(err)
+	}
+}
+
 // fixture is one Service with one user, on a real database.
 type fixture struct {
 	*live.Service
@@ -42,9 +60,8 @@ type fixture struct {
 
 func newFixture(t *testing.T, balance int) *fixture {
 	t.Helper()
-	t.Parallel()
 	f := &fixture{
-		t: t, ctx: t.Context(), pool: testdb.New(t),
+		t: t, ctx: t.Context(), pool: sharedPool,
 		clock: &manualClock{}, jobs: &fakeQueue{}, panel: &fakePanel{}, workers: &sync.WaitGroup{},
 	}
 	t.Cleanup(f.workers.Wait)

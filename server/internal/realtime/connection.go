@@ -2,7 +2,6 @@ package realtime
 
 import (
 	"context"
-	"sync"
 	"sync/atomic"
 	"time"
 
@@ -15,35 +14,33 @@ import (
 	"quintet/server/internal/huddle"
 )
 
-type credentials struct {
-	session auth.Session
-	token   string
+// handshake is what authenticate hands to serveSocket.
+type handshake struct {
+	session        auth.Session
+	token          string
+	releasePackets func()
 }
 
 // connection is one authenticated socket. It implements live.Device.
 type connection struct {
-	credentials
+	handshake
 	server *Server
 	socket *socket.Socket
 	// ctx is cancelled, under Server.mutex, when the socket closes.
 	ctx         context.Context
 	cancel      context.CancelFunc
 	heartbeatAt atomic.Pointer[time.Time]
-
-	rateMutex   sync.Mutex
-	windowStart time.Time
-	eventCount  int
 }
 
 // serveSocket runs on the socket's queue, before any of its events.
 func (s *Server) serveSocket(client *socket.Socket) {
-	c := &connection{credentials: client.Data().(credentials), server: s, socket: client}
+	c := &connection{handshake: client.Data().(handshake), server: s, socket: client}
+	c.releasePackets()
 	c.ctx, c.cancel = context.WithCancel(context.Background())
 	c.recordHeartbeat()
 	_ = client.Conn().On("heartbeat", c.recordHeartbeat)
 	// A client could otherwise leave and rejoin the namespace on one transport without limit.
 	_ = client.On("disconnect", func(...any) { c.close() })
-	client.OnAny(c.limitEventRate)
 	handleEvent(c, "joinHuddle", "JoinHuddleEvent", c.joinHuddle)
 	handleEvent(c, "reportPlayback", "PlaybackEvent", c.reportPlayback)
 	handleEvent(c, "interruptTurn", "PlaybackEvent", c.interruptTurn)

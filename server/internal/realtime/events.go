@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"runtime/debug"
 	"sync"
-	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/zishang520/socket.io/servers/socket/v3"
@@ -16,12 +15,6 @@ import (
 	"quintet/server/internal/apperror"
 	"quintet/server/internal/huddle"
 	"quintet/server/internal/live"
-)
-
-// A socket that sends more than maxEventCount events in one eventWindow is closed.
-const (
-	maxEventCount = 500
-	eventWindow   = 10 * time.Second
 )
 
 var loadDocument = sync.OnceValues(func() (*openapi3.T, error) {
@@ -107,21 +100,6 @@ func acknowledge(args []any, err error) {
 		ack.Error = &api.Error{Code: api.ErrorCode(apperror.GetCode(err)), Message: err.Error()}
 	}
 	send([]any{ack}, nil)
-}
-
-// limitEventRate sees every event before it is queued. It bounds that queue, which socket.io does not.
-func (c *connection) limitEventRate(args ...any) {
-	c.rateMutex.Lock()
-	if now := time.Now(); now.Sub(c.windowStart) >= eventWindow {
-		c.windowStart, c.eventCount = now, 0
-	}
-	c.eventCount++
-	isOverLimit := c.eventCount > maxEventCount
-	c.rateMutex.Unlock()
-	if isOverLimit {
-		acknowledge(args, apperror.New(apperror.RateLimited, "more than %d events in %s", maxEventCount, eventWindow))
-		c.close()
-	}
 }
 
 // isFailure reports whether err is neither nil nor an error for the client.

@@ -11,6 +11,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/zishang520/socket.io/servers/engine/v3"
 	"github.com/zishang520/socket.io/servers/socket/v3"
 	"github.com/zishang520/socket.io/v3/pkg/types"
 
@@ -83,6 +84,7 @@ func NewServer(dependencies Dependencies) *Server {
 		listening:    make(chan struct{}),
 	}
 	s.handler = s.io.ServeHandler(nil)
+	_ = s.io.Engine().On("connection", func(args ...any) { limitPacketRate(args[0].(engine.Socket)) })
 	s.io.Use(s.authenticate)
 	_ = s.io.On("connection", func(args ...any) { s.serveSocket(args[0].(*socket.Socket)) })
 	return s
@@ -110,7 +112,7 @@ func (s *Server) authenticate(client *socket.Socket, next func(*socket.ExtendedE
 	token, _ := client.Handshake().Auth["token"].(string)
 	session, err := s.checkHandshake(token)
 	if err == nil {
-		client.SetData(credentials{session: session, token: token})
+		client.SetData(handshake{session: session, token: token, releasePackets: holdPackets(client.Conn())})
 		next(nil)
 		return
 	}
