@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { i18n } from './i18n';
+import { ErrorBoundary } from './navigation/components/ErrorBoundary';
 import { Root } from './navigation/Root';
 import type { Services } from './services';
 import { ServicesContext } from './services/ServicesContext';
@@ -13,7 +14,9 @@ export function App({ services }: { services: Services }) {
       <I18nextProvider i18n={i18n}>
         <GestureHandlerRootView style={styles.root}>
           <SafeAreaProvider>
-            <Root />
+            <ErrorBoundary>
+              <Root />
+            </ErrorBoundary>
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </I18nextProvider>

@@ -3,6 +3,8 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  crashTitle: 'Something went wrong',
+  crashMessage: 'Your huddles and credits are safe.',
   delete: 'Delete',
   done: 'Done',
   loading: 'Loading',
