@@ -1,4 +1,4 @@
-package contract_test
+package contract
 
 import (
 	"net/http"
@@ -13,23 +13,23 @@ import (
 
 // This shows that the other tests' requests are refused only for what those tests change.
 func TestEveryRouteAcceptsItsGeneratedRequest(t *testing.T) {
-	forEachOperation(t, operation.requiresToken, func(t *testing.T, server *testserver.Server, op operation) {
-		owner := createUser(t, server)
+	forEachOperation(t, Operation.RequiresToken, func(t *testing.T, server *testserver.Server, op Operation) {
+		owner := CreateUser(t, server)
 
-		response := owner.createRequest(op).sendAs(t, owner.getClient(op))
+		response := owner.CreateRequest(op).sendAs(t, owner.GetClient(op))
 
 		assert.Less(t, response.Status, http.StatusMultipleChoices, string(response.Body))
 	})
 }
 
 func TestEveryRouteRefusesAMissingOrRevokedToken(t *testing.T) {
-	forEachOperation(t, operation.requiresToken, func(t *testing.T, server *testserver.Server, op operation) {
-		owner := createUser(t, server)
-		owner.phone.SetGlassesLinked(false)
-		require.Equal(t, http.StatusNoContent, owner.phone.Post("/auth/sign-out", nil).Status)
+	forEachOperation(t, Operation.RequiresToken, func(t *testing.T, server *testserver.Server, op Operation) {
+		owner := CreateUser(t, server)
+		owner.Phone.SetGlassesLinked(false)
+		require.Equal(t, http.StatusNoContent, owner.Phone.Post("/auth/sign-out", nil).Status)
 
-		for name, token := range map[string]string{"missing": "", "malformed": "a.b.c", "revoked": owner.getClient(op).Token} {
-			response := owner.createRequest(op).sendAs(t, testserver.NewClient(t, server.URL, token))
+		for name, token := range map[string]string{"missing": "", "malformed": "a.b.c", "revoked": owner.GetClient(op).Token} {
+			response := owner.CreateRequest(op).sendAs(t, testserver.NewClient(t, server.URL, token))
 
 			assert.Equal(t, api.ErrorCodeUnauthorized, response.GetCode(), name)
 		}
@@ -37,50 +37,50 @@ func TestEveryRouteRefusesAMissingOrRevokedToken(t *testing.T) {
 }
 
 func TestGlassesAndSessionTokensAreNotInterchangeable(t *testing.T) {
-	forEachOperation(t, operation.requiresToken, func(t *testing.T, server *testserver.Server, op operation) {
-		owner := createUser(t, server)
-		wrongClient := owner.glasses
+	forEachOperation(t, Operation.RequiresToken, func(t *testing.T, server *testserver.Server, op Operation) {
+		owner := CreateUser(t, server)
+		wrongClient := owner.Glasses
 		if op.Path == "/glasses/status" {
-			wrongClient = owner.phone
+			wrongClient = owner.Phone
 		}
 
-		assert.Equal(t, api.ErrorCodeUnauthorized, owner.createRequest(op).sendAs(t, wrongClient).GetCode())
+		assert.Equal(t, api.ErrorCodeUnauthorized, owner.CreateRequest(op).sendAs(t, wrongClient).GetCode())
 	})
 }
 
 func TestAnotherUsersResourceIsNotFound(t *testing.T) {
-	namesResource := func(op operation) bool { return len(op.listResourceParameters()) > 0 }
-	forEachOperation(t, namesResource, func(t *testing.T, server *testserver.Server, op operation) {
-		owner, caller := createUser(t, server), createUser(t, server)
+	namesResource := func(op Operation) bool { return len(op.ListResourceParameters()) > 0 }
+	forEachOperation(t, namesResource, func(t *testing.T, server *testserver.Server, op Operation) {
+		owner, caller := CreateUser(t, server), CreateUser(t, server)
 
-		assert.Equal(t, api.ErrorCodeNotFound, owner.createRequest(op).sendAs(t, caller.phone).GetCode())
-		for _, name := range op.listResourceParameters() {
-			mixed := caller.createRequest(op)
-			mixed.parameters[name] = owner.values[name].(string)
+		assert.Equal(t, api.ErrorCodeNotFound, owner.CreateRequest(op).sendAs(t, caller.Phone).GetCode())
+		for _, name := range op.ListResourceParameters() {
+			mixed := caller.CreateRequest(op)
+			mixed.Parameters[name] = owner.Values[name].(string)
 
-			assert.Equal(t, api.ErrorCodeNotFound, mixed.sendAs(t, caller.phone).GetCode(), "only %s is foreign", name)
+			assert.Equal(t, api.ErrorCodeNotFound, mixed.sendAs(t, caller.Phone).GetCode(), "only %s is foreign", name)
 		}
 	})
 }
 
 func TestNoResponseHoldsAnotherUsersData(t *testing.T) {
-	forEachOperation(t, operation.requiresToken, func(t *testing.T, server *testserver.Server, op operation) {
-		owner, caller := createUser(t, server), createUser(t, server)
-		requests := []request{caller.createRequest(op)}
+	forEachOperation(t, Operation.RequiresToken, func(t *testing.T, server *testserver.Server, op Operation) {
+		owner, caller := CreateUser(t, server), CreateUser(t, server)
+		requests := []Request{caller.CreateRequest(op)}
 		// A create request that repeats an id is answered with the existing resource.
-		if _, hasID := requests[0].fields["id"]; hasID {
+		if _, hasID := requests[0].Fields["id"]; hasID {
 			for _, name := range []string{"huddleId", "turnId", "attachmentId"} {
-				repeated := caller.createRequest(op)
-				repeated.fields["id"] = owner.values[name]
+				repeated := caller.CreateRequest(op)
+				repeated.Fields["id"] = owner.Values[name]
 				requests = append(requests, repeated)
 			}
 		}
 
 		for _, request := range requests {
-			body := string(request.sendAs(t, caller.getClient(op)).Body)
+			body := string(request.sendAs(t, caller.GetClient(op)).Body)
 
-			assert.NotContains(t, body, owner.secret)
-			assert.NotContains(t, body, owner.phone.UserID.String())
+			assert.NotContains(t, body, owner.Secret)
+			assert.NotContains(t, body, owner.Phone.UserID.String())
 		}
 	})
 }

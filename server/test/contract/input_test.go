@@ -1,4 +1,4 @@
-package contract_test
+package contract
 
 import (
 	"bytes"
@@ -33,41 +33,41 @@ func TestNoUnusualFieldCausesAServerError(t *testing.T) {
 	for _, text := range unusualJSON {
 		values = append(values, json.RawMessage(text))
 	}
-	forEachOperation(t, operation.hasBody, func(t *testing.T, server *testserver.Server, op operation) {
-		_, schema := op.getBodySchema()
+	forEachOperation(t, Operation.HasBody, func(t *testing.T, server *testserver.Server, op Operation) {
+		_, schema := op.GetBodySchema()
 		for name := range schema.Properties {
 			// A user per field keeps limits and state changes from hiding the later fields.
-			owner := createUser(t, server)
+			owner := CreateUser(t, server)
 			for _, value := range values {
-				request := owner.createRequest(op)
-				request.fields[name] = value
+				request := owner.CreateRequest(op)
+				request.Fields[name] = value
 
-				request.sendAs(t, owner.phone)
+				request.sendAs(t, owner.Phone)
 			}
 		}
 	})
 }
 
 func TestNoUnusualParameterCausesAServerError(t *testing.T) {
-	forEachOperation(t, operation.hasParameters, func(t *testing.T, server *testserver.Server, op operation) {
-		owner := createUser(t, server)
-		for _, parameter := range op.listParameters() {
+	forEachOperation(t, Operation.HasParameters, func(t *testing.T, server *testserver.Server, op Operation) {
+		owner := CreateUser(t, server)
+		for _, parameter := range op.ListParameters() {
 			// An empty path parameter would select another route.
 			for _, text := range unusualTexts[1:] {
-				request := owner.createRequest(op)
-				request.parameters[parameter.Value.Name] = text
+				request := owner.CreateRequest(op)
+				request.Parameters[parameter.Value.Name] = text
 
-				request.sendAs(t, owner.phone)
+				request.sendAs(t, owner.Phone)
 			}
 		}
 	})
 }
 
 func TestMalformedBodyIsAnInvalidRequest(t *testing.T) {
-	forEachOperation(t, operation.hasBody, func(t *testing.T, server *testserver.Server, op operation) {
-		owner := createUser(t, server)
-		request := owner.createRequest(op)
-		contentType, body := request.encodeBody(t)
+	forEachOperation(t, Operation.HasBody, func(t *testing.T, server *testserver.Server, op Operation) {
+		owner := CreateUser(t, server)
+		request := owner.CreateRequest(op)
+		contentType, body := request.EncodeBody(t)
 
 		for name, malformed := range map[string][]byte{
 			"truncated":     body[:len(body)*3/4],
@@ -76,18 +76,18 @@ func TestMalformedBodyIsAnInvalidRequest(t *testing.T) {
 			"invalid UTF-8": []byte("{\"a\": \"\xff\"}"),
 			"deeply nested": bytes.Repeat([]byte("["), 100_000),
 		} {
-			assert.Equal(t, api.ErrorCodeInvalidRequest, request.sendBodyAs(t, owner.phone, contentType, malformed).GetCode(), name)
+			assert.Equal(t, api.ErrorCodeInvalidRequest, request.sendBodyAs(t, owner.Phone, contentType, malformed).GetCode(), name)
 		}
-		assert.Equal(t, api.ErrorCodeInvalidRequest, request.sendBodyAs(t, owner.phone, "text/plain", body).GetCode(), "content type")
+		assert.Equal(t, api.ErrorCodeInvalidRequest, request.sendBodyAs(t, owner.Phone, "text/plain", body).GetCode(), "content type")
 	})
 }
 
 func TestOversizedBodyIsRefused(t *testing.T) {
-	forEachOperation(t, operation.hasBody, func(t *testing.T, server *testserver.Server, op operation) {
-		owner := createUser(t, server)
-		request := owner.createRequest(op)
-		contentType, body := request.encodeBody(t)
-		if contentType == jsonType {
+	forEachOperation(t, Operation.HasBody, func(t *testing.T, server *testserver.Server, op Operation) {
+		owner := CreateUser(t, server)
+		request := owner.CreateRequest(op)
+		contentType, body := request.EncodeBody(t)
+		if contentType == JSONType {
 			body = append(body, bytes.Repeat([]byte(" "), httpapi.MaxJSONBytes)...)
 		} else {
 			padding := bytes.Repeat([]byte(" "), int(httpapi.MaxUploadBytes[op.Operation.OperationID]))
@@ -95,7 +95,7 @@ func TestOversizedBodyIsRefused(t *testing.T) {
 			body = bytes.Join([][]byte{body[:closingBoundaryIndex], body[closingBoundaryIndex:]}, padding)
 		}
 
-		code := request.sendBodyAs(t, owner.phone, contentType, body).GetCode()
+		code := request.sendBodyAs(t, owner.Phone, contentType, body).GetCode()
 
 		assert.Contains(t, []api.ErrorCode{api.ErrorCodeBodyTooLarge, api.ErrorCodeFileTooLarge}, code)
 	})

@@ -2,19 +2,26 @@ package testserver
 
 import (
 	"bytes"
+	"context"
 	"encoding/json"
 	"io"
 	"maps"
 	"mime/multipart"
 	"net/http"
 	"slices"
-	"testing"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"quintet/server/api"
 )
+
+// Reporter is the part of testing.TB that a Client needs.
+type Reporter interface {
+	require.TestingT
+	Context() context.Context
+	Helper()
+}
 
 // Client sends requests as one device. A transport failure fails its test.
 type Client struct {
@@ -23,7 +30,7 @@ type Client struct {
 	// Header is added to every request.
 	Header http.Header
 
-	t       testing.TB
+	t       Reporter
 	baseURL string
 }
 
@@ -44,7 +51,7 @@ func (r Response) GetCode() api.ErrorCode {
 }
 
 // Decode requires status 200 and returns the JSON body.
-func Decode[T any](t testing.TB, response Response) T {
+func Decode[T any](t Reporter, response Response) T {
 	t.Helper()
 	require.Equal(t, http.StatusOK, response.Status, string(response.Body))
 	var body T
@@ -53,12 +60,12 @@ func Decode[T any](t testing.TB, response Response) T {
 }
 
 // NewClient returns a Client for the server at baseURL. token may be empty.
-func NewClient(t testing.TB, baseURL, token string) *Client {
+func NewClient(t Reporter, baseURL, token string) *Client {
 	return &Client{Token: token, Header: http.Header{}, t: t, baseURL: baseURL}
 }
 
 // RequestCode requests a sign-in code for email and returns it.
-func (s *Server) RequestCode(t testing.TB, email string) string {
+func (s *Server) RequestCode(t Reporter, email string) string {
 	t.Helper()
 	response := NewClient(t, s.URL, "").Post("/auth/code", api.SignInCodeRequest{Email: email})
 	require.Equal(t, http.StatusNoContent, response.Status, string(response.Body))
@@ -66,7 +73,7 @@ func (s *Server) RequestCode(t testing.TB, email string) string {
 }
 
 // SignIn returns a Client with a new phone session.
-func (s *Server) SignIn(t testing.TB, email string) *Client {
+func (s *Server) SignIn(t Reporter, email string) *Client {
 	t.Helper()
 	client := NewClient(t, s.URL, "")
 	request := api.SignInRequest{Email: email, Code: s.RequestCode(t, email), DeviceKind: api.DeviceKindPhone}
@@ -140,7 +147,7 @@ func (c *Client) Upload(path string, fields map[string]string, fileName string, 
 }
 
 // EncodeForm returns the body that Upload sends.
-func EncodeForm(t testing.TB, fields map[string]string, fileName string, content []byte) (contentType string, body []byte) {
+func EncodeForm(t Reporter, fields map[string]string, fileName string, content []byte) (contentType string, body []byte) {
 	t.Helper()
 	var buffer bytes.Buffer
 	form := multipart.NewWriter(&buffer)

@@ -83,7 +83,7 @@ func New(t testing.TB, options Options) *Server {
 	return server
 }
 
-// Start starts a Server outside a test. It requires options.Pool and options.StorageDirectory.
+// Start requires options.Pool and options.StorageDirectory.
 func Start(options Options) (*Server, error) {
 	s := &Server{
 		Pool:        options.Pool,

@@ -4,7 +4,6 @@ package main
 
 import (
 	"context"
-	"errors"
 	"flag"
 	"fmt"
 	"io"
@@ -13,13 +12,8 @@ import (
 	"os/signal"
 	"syscall"
 
-	"quintet/server/internal/postgres"
-	"quintet/server/internal/storage"
-	"quintet/server/test/testdb"
 	"quintet/server/test/testserver"
 )
-
-const maxConnectionCount = 10
 
 func main() {
 	options := testserver.Options{Logger: slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelError}))}
@@ -34,7 +28,7 @@ func main() {
 	}
 }
 
-func runServer(options testserver.Options) (err error) {
+func runServer(options testserver.Options) error {
 	// A write to the pipe of a parent that has died must not skip the clean-up.
 	signal.Ignore(syscall.SIGPIPE)
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
@@ -44,31 +38,9 @@ func runServer(options testserver.Options) (err error) {
 		stop()
 	}()
 
-	databaseURL, dropDatabase, err := testdb.Create(ctx)
-	if err != nil {
-		return err
-	}
-	defer func() { err = errors.Join(err, dropDatabase()) }()
-	if options.Pool, err = postgres.Connect(ctx, databaseURL, maxConnectionCount); err != nil {
-		return err
-	}
-	defer options.Pool.Close()
-	if err := postgres.Migrate(ctx, options.Pool); err != nil {
-		return err
-	}
-	directory, err := os.MkdirTemp("", "quintet-test-")
-	if err != nil {
-		return err
-	}
-	defer os.RemoveAll(directory)
-	options.StorageDirectory = storage.Directory(directory)
-
-	server, err := testserver.Start(options)
-	if err != nil {
-		return err
-	}
-	registerControls(server, options)
-	fmt.Println(server.URL)
-	<-ctx.Done()
-	return server.Stop()
+	return testserver.Run(ctx, options, func(server *testserver.Server) {
+		registerControls(server, options)
+		fmt.Println(server.URL)
+		<-ctx.Done()
+	})
 }

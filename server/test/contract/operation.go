@@ -1,11 +1,11 @@
-// Package contract_test sends every operation of the OpenAPI document with wrong callers and wrong input.
-package contract_test
+// Package contract generates a valid request for every operation of the OpenAPI document.
+// Its tests send each one with wrong callers and wrong input.
+package contract
 
 import (
 	"maps"
 	"slices"
 	"strings"
-	"testing"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/routers"
@@ -16,35 +16,31 @@ import (
 	"quintet/server/test/testserver"
 )
 
+// The content types of request bodies.
 const (
-	jsonType      = "application/json"
-	multipartType = "multipart/form-data"
+	JSONType      = "application/json"
+	MultipartType = "multipart/form-data"
 )
 
-// operation is one method of one path.
-type operation struct{ *routers.Route }
+// Operation is one method of one path.
+type Operation struct{ *routers.Route }
 
-// forEachOperation runs a subtest for each selected operation. The subtests share one server.
-func forEachOperation(t *testing.T, isSelected func(operation) bool, run func(*testing.T, *testserver.Server, operation)) {
+// ListOperations returns every operation in a stable order.
+func ListOperations(t testserver.Reporter) (operations []Operation) {
 	document, err := openapi3.NewLoader().LoadFromData(api.Document)
 	require.NoError(t, err)
-	server := testserver.New(t, testserver.Options{})
-	selectedCount := 0
-	for _, path := range document.Paths.InMatchingOrder() {
+	for _, path := range slices.Sorted(maps.Keys(document.Paths.Map())) {
 		item := document.Paths.Value(path)
 		for _, method := range slices.Sorted(maps.Keys(item.Operations())) {
-			op := operation{&routers.Route{Spec: document, Path: path, PathItem: item, Method: method, Operation: item.GetOperation(method)}}
-			if isSelected(op) {
-				selectedCount++
-				t.Run(op.Operation.OperationID, func(t *testing.T) { run(t, server, op) })
-			}
+			route := &routers.Route{Spec: document, Path: path, PathItem: item, Method: method, Operation: item.GetOperation(method)}
+			operations = append(operations, Operation{route})
 		}
 	}
-	require.NotZero(t, selectedCount)
+	return operations
 }
 
-// getSecurityScheme returns "" for an operation that takes no token.
-func (o operation) getSecurityScheme() string {
+// GetSecurityScheme returns "" for an operation that takes no token.
+func (o Operation) GetSecurityScheme() string {
 	requirements := o.Spec.Security
 	if o.Operation.Security != nil {
 		requirements = *o.Operation.Security
@@ -57,19 +53,19 @@ func (o operation) getSecurityScheme() string {
 	return ""
 }
 
-func (o operation) requiresToken() bool { return o.getSecurityScheme() != "" }
+func (o Operation) RequiresToken() bool { return o.GetSecurityScheme() != "" }
 
-func (o operation) hasBody() bool { return o.Operation.RequestBody != nil }
+func (o Operation) HasBody() bool { return o.Operation.RequestBody != nil }
 
-func (o operation) hasParameters() bool { return len(o.listParameters()) > 0 }
+func (o Operation) HasParameters() bool { return len(o.ListParameters()) > 0 }
 
-func (o operation) listParameters() openapi3.Parameters {
+func (o Operation) ListParameters() openapi3.Parameters {
 	return slices.Concat(o.PathItem.Parameters, o.Operation.Parameters)
 }
 
-// listResourceParameters returns the path parameters that name something a user owns.
-func (o operation) listResourceParameters() (names []string) {
-	for _, parameter := range o.listParameters() {
+// ListResourceParameters returns the path parameters that name something a user owns.
+func (o Operation) ListResourceParameters() (names []string) {
+	for _, parameter := range o.ListParameters() {
 		if parameter.Value.In == openapi3.ParameterInPath && parameter.Value.Schema.Value.Format == "uuid" {
 			names = append(names, parameter.Value.Name)
 		}
@@ -77,8 +73,8 @@ func (o operation) listResourceParameters() (names []string) {
 	return names
 }
 
-func (o operation) getBodySchema() (contentType string, schema *openapi3.Schema) {
-	if o.hasBody() {
+func (o Operation) GetBodySchema() (contentType string, schema *openapi3.Schema) {
+	if o.HasBody() {
 		for contentType, content := range o.Operation.RequestBody.Value.Content {
 			return contentType, content.Schema.Value
 		}
