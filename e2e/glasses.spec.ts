@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { linkGlasses, setGlassesLinked, submitLinkCode } from './support/glasses';
+import { startHuddle } from './support/live';
 
 const TOPIC = 'Free tier or 14-day trial?';
 
@@ -73,7 +74,7 @@ test('the card is marked stale until the server answers again', async ({
   await linkGlasses(page, account);
 
   await server.setFaults([{ path: '^/glasses/status$', hang: true }]);
-  await expect(page.getByRole('status')).toHaveText('Reconnecting…');
+  await expect(page.getByRole('status')).toHaveText('No signal');
   await expect(page.getByText(/^Updated 0:\d\d ago$/)).toBeVisible();
 
   await server.setFaults([]);

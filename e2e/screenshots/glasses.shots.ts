@@ -51,7 +51,7 @@ test('Glasses Status card', async ({ account, page }) => {
   }
 
   await answerWith(503, {});
-  await expect(page.getByRole('status')).toHaveText('Reconnecting…');
+  await expect(page.getByRole('status')).toHaveText('No signal');
   await capture(page, 'glasses-stale', LAYOUTS);
 
   await answerWith(401, {});

@@ -6,7 +6,7 @@ const (
 	// apiPolicy also keeps an uploaded file inert if a browser opens it.
 	apiPolicy = "default-src 'none'; frame-ancestors 'none'; sandbox"
 
-	pagePolicy = "default-src 'none'; base-uri 'none'; form-action 'none'; frame-ancestors 'none'; " +
+	pagePolicy = "default-src 'none'; base-uri 'self'; form-action 'none'; frame-ancestors 'none'; " +
 		"script-src 'self'; font-src 'self'; "
 	glassesPolicy = pagePolicy + "style-src 'self'; img-src 'self' data:; connect-src 'self'"
 	// react-native-web injects style elements. Images and audio are fetched with the token, then

@@ -17,6 +17,7 @@ import (
 
 	"quintet/server/api"
 	"quintet/server/internal/apperror"
+	"quintet/server/internal/attachment"
 	"quintet/server/internal/speech"
 )
 
@@ -25,13 +26,12 @@ const (
 	MaxJSONBytes = 256 << 10
 	// multipartOverheadBytes leaves a file that is just too large to its handler's precise error.
 	multipartOverheadBytes = 64 << 10
-	maxDocumentBytes       = 20 << 20
 )
 
 // MaxUploadBytes lists the multipart operations. Their handlers stream and check the body.
 var MaxUploadBytes = map[string]int64{
 	"transcribeChunk":  speech.MaxChunkBytes + multipartOverheadBytes,
-	"createAttachment": maxDocumentBytes + multipartOverheadBytes,
+	"createAttachment": attachment.MaxDocumentBytes + multipartOverheadBytes,
 }
 
 // loadRoutes returns the OpenAPI operations by getRouteName.

@@ -6,7 +6,7 @@ const HEADLINES = {
   paused: 'Paused',
   ended: 'Ended',
   idle: 'No huddle yet',
-  stale: 'Reconnecting…',
+  stale: 'No signal',
 };
 
 function formatElapsedTime(totalSeconds) {
