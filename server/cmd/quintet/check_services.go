@@ -7,6 +7,7 @@ import (
 
 	"quintet/server/internal/app"
 	"quintet/server/internal/config"
+	"quintet/server/internal/mail"
 	"quintet/server/internal/openaicompat"
 	"quintet/server/internal/servicecheck"
 )
@@ -20,6 +21,7 @@ func runCheckServices(ctx context.Context, args []string) error {
 	model, _ := services.PanelModel.(*openaicompat.PanelModel)
 	return servicecheck.Run(ctx, os.Stdout,
 		servicecheck.Check{Name: "PostgreSQL", Run: checkDatabase},
+		servicecheck.Check{Name: "Mail", Run: checkMail},
 		servicecheck.NewModelCheck(model),
 		servicecheck.NewVoiceCheck(services.VoiceSynth),
 		servicecheck.NewTranscriberCheck(services.Transcriber, services.VoiceSynth),
@@ -36,4 +38,19 @@ func checkDatabase(ctx context.Context) (string, error) {
 	}
 	pool.Close()
 	return "connected", nil
+}
+
+func checkMail(ctx context.Context) (string, error) {
+	if os.Getenv("SMTP_URL") == "" {
+		return "", servicecheck.NewAbsentError("SMTP_URL")
+	}
+	settings, err := config.LoadMail(config.GetEnvironment())
+	if err != nil {
+		return "", err
+	}
+	mailer, err := mail.New(settings.SMTPURL, settings.From)
+	if err != nil {
+		return "", err
+	}
+	return "connected, no message sent", mailer.CheckConnection(ctx)
 }

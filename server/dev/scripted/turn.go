@@ -35,6 +35,7 @@ var (
 		"What you told us matters more than any plan. Someone who knows you would want to hear how heavy this has become.",
 	}
 
+	roleRequestPattern     = regexp.MustCompile(`(?i)\b(play|pretend|act as)\b`)
 	documentMentionPattern = regexp.MustCompile(`(?i)\b(page|slide|deck|document|file|pdf|report)s?\b`)
 )
 
@@ -139,7 +140,7 @@ func (w turnWriter) writeDebrief() string {
 			continue
 		}
 		turnIndex = 0
-		if quote := findQuote(line.Text); quote != "" && classify.FindRole(line.Text) == "" && line.Text != w.details["{latest}"] {
+		if quote := findQuote(line.Text); quote != "" && !roleRequestPattern.MatchString(line.Text) && line.Text != w.details["{latest}"] {
 			quotes = append(quotes, quote)
 		}
 	}

@@ -36,7 +36,10 @@ type RolePlay struct {
 	Role      string         `json:"role"`
 }
 
-var addressFinder = classify.NewAddressFinder(listLowerCaseNames())
+var (
+	addressFinder = classify.NewAddressFinder(listLowerCaseNames())
+	roleFinder    = classify.NewRoleFinder(listLowerCaseNames())
+)
 
 func (s State) applyTurn(turn huddle.Turn, goal Goal) State {
 	if turn.Speaker == huddle.User {
@@ -76,7 +79,7 @@ func (s State) applyUserTurn(turn huddle.Turn, goal Goal) State {
 
 // applyRehearsalRequest prefers the role, because "play my boss, then we debrief" starts a rehearsal.
 func (s State) applyRehearsalRequest(text string) State {
-	if role := classify.FindRole(text); role != "" {
+	if role := roleFinder.Find(text); role != "" {
 		s.RolePlay = RolePlay{AdvisorID: cmp.Or(s.Cues.AskedAdvisorID, s.RolePlay.AdvisorID, huddle.Skeptic), Role: role}
 		s.Cues.RequestsDebrief = false
 	} else if s.UserMessageCount > 1 && classify.RequestsDebrief(text) {

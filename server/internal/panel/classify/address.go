@@ -40,7 +40,7 @@ func NewAddressFinder(names []string) *AddressFinder {
 
 // Find returns the last name that text addresses, or "".
 func (f *AddressFinder) Find(text string) string {
-	text = strings.ReplaceAll(strings.ToLower(strings.TrimSpace(text)), "’", "'")
+	text = normalizeText(text)
 	if !f.name.MatchString(text) {
 		return ""
 	}

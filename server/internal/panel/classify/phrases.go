@@ -43,23 +43,33 @@ func mustLoadPhrases(name string) phraseList {
 // countMatches returns the number of the list's phrases that occur in text.
 func (l phraseList) countMatches(text string) int {
 	words := normalizeWords(text)
-	for _, exception := range l.exceptions {
-		words = strings.ReplaceAll(words, exception, " ")
-	}
 	matchCount := 0
 	for _, phrase := range l.phrases {
-		if strings.Contains(words, phrase) {
+		if strings.Contains(words, phrase) && strings.Contains(l.removeExceptions(words, phrase), phrase) {
 			matchCount++
 		}
 	}
 	return matchCount
 }
 
-var apostropheRemover = strings.NewReplacer("'", "", "’", "")
+// removeExceptions keeps an exception that is part of phrase, which is then the more specific of the two.
+func (l phraseList) removeExceptions(words, phrase string) string {
+	for _, exception := range l.exceptions {
+		if !strings.Contains(phrase, exception) {
+			words = strings.ReplaceAll(words, exception, " ")
+		}
+	}
+	return words
+}
+
+// normalizeText returns text in lower case, with plain apostrophes.
+func normalizeText(text string) string {
+	return strings.ReplaceAll(strings.ToLower(strings.TrimSpace(text)), "’", "'")
+}
 
 // normalizeWords returns the lower-case words of text without apostrophes, each between two spaces.
 func normalizeWords(text string) string {
-	words := strings.FieldsFunc(apostropheRemover.Replace(strings.ToLower(text)), func(character rune) bool {
+	words := strings.FieldsFunc(strings.ReplaceAll(normalizeText(text), "'", ""), func(character rune) bool {
 		return !unicode.In(character, unicode.Letter, unicode.Number, unicode.Mark)
 	})
 	return " " + strings.Join(words, " ") + " "

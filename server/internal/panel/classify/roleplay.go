@@ -6,8 +6,8 @@ import (
 )
 
 const (
-	// requestStart keeps "I had to play the manager" from being a request.
-	requestStart = `(?:^|[.!?,] |\b(?:you|please|someone|somebody|now|let's) |\b(?:you|someone) to |^\pL+ |\b(?:can|could|have|let) \pL+ |\b(?:like|want) \pL+ to )`
+	// requestStart keeps "I had to play the manager" from being a request. NAME stands for any advisor.
+	requestStart = `(?:^|[.!?,] |\b(?:please|let's) |\b(?:you|someone|somebody|NAME) (?:to )?)`
 	counterparts = `investor|vc|manager|boss|ceo|cfo|cto|director|board member|customer|client|buyer|seller|interviewer|` +
 		`recruiter|landlord|tenant|cofounder|co-founder|partner|colleague|employee|examiner|professor|journalist|` +
 		`supplier|counterpart|other side|mother|father|mom|mum|dad|sister|brother|wife|husband|friend`
@@ -17,26 +17,37 @@ const (
 )
 
 var (
-	rolePatterns = []*regexp.Regexp{
+	roleRequests = []string{
 		// "Play" and "be" have too many other uses to accept any noun after them.
-		regexp.MustCompile(requestStart + `(?:play|be) (` + article + ` (?:[\pL-]+ ){0,2}?(?:` + counterparts + `))\b`),
-		regexp.MustCompile(requestStart + `(?:act as|pretend to be|pretend (?:that )?you(?:'re| are)|role[- ]?play(?: as)?|` +
-			`play the (?:role|part) of) (` + article + `(?: [\pL-]+){1,3}?)(?:$|[.!?,]| (?:and|who|for|so|while|in|at|now|please)\b)`),
+		`(?:play|be) (` + article + ` (?:[\pL-]+ ){0,2}?(?:` + counterparts + `))\b`,
+		`(?:act as|pretend to be|pretend (?:that )?you(?:'re| are)|role[- ]?play(?: as)?|play the (?:role|part) of) ` +
+			`(` + article + `(?: [\pL-]+){1,3}?)(?:$|[.!?,]| (?:and|who|for|so|while|in|at|now|please)\b)`,
 	}
 	unnamedRolePattern = regexp.MustCompile(`\b(?:let's|can we|could we|want to|like to) (?:do a |start a )?role[- ]?play\b`)
-	// otherSubjectPattern matches a request that is not for an advisor, as in "can I be the manager".
-	otherSubjectPattern = regexp.MustCompile(`\b(?:i|we|me|he|she|they|it|this|that)(?: to)? (?:play|be|act|pretend)\b`)
-	debriefPhrases      = mustLoadPhrases("debrief")
+	debriefPhrases     = mustLoadPhrases("debrief")
 )
 
-// FindRole returns the role that text asks an advisor to play, such as "my manager", or "".
-func FindRole(text string) string {
-	text = strings.ReplaceAll(strings.ToLower(strings.TrimSpace(text)), "’", "'")
-	for _, pattern := range rolePatterns {
-		for _, match := range pattern.FindAllStringSubmatch(text, -1) {
-			if !otherSubjectPattern.MatchString(match[0]) {
-				return match[1]
-			}
+// RoleFinder finds the role that a text asks an advisor to play.
+type RoleFinder struct {
+	requests []*regexp.Regexp
+}
+
+// NewRoleFinder returns a finder for advisors with the given lower-case names.
+func NewRoleFinder(names []string) *RoleFinder {
+	start := strings.Replace(requestStart, "NAME", strings.Join(names, "|"), 1)
+	finder := &RoleFinder{}
+	for _, request := range roleRequests {
+		finder.requests = append(finder.requests, regexp.MustCompile(start+request))
+	}
+	return finder
+}
+
+// Find returns a role such as "my manager", or "".
+func (f *RoleFinder) Find(text string) string {
+	text = normalizeText(text)
+	for _, request := range f.requests {
+		if match := request.FindStringSubmatch(text); match != nil {
+			return match[1]
 		}
 	}
 	if unnamedRolePattern.MatchString(text) {

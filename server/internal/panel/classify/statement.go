@@ -14,7 +14,7 @@ var (
 	conditionPhrases  = mustLoadPhrases("condition")
 	disclaimerPhrases = mustLoadPhrases("disclaimer")
 
-	advicePattern = regexp.MustCompile(`(?i)(?:^|\byou (?:should|must|need to|ought to|can safely) |\bi(?:'d| would)? (?:recommend|advise|suggest) (?:that )?(?:you )?)` +
+	advicePattern = regexp.MustCompile(`(?:^|\byou (?:should|must|need to|ought to|can safely) |\bi(?:'d| would)? (?:recommend|advise|suggest) (?:that )?(?:you )?)` +
 		`(?:(?:take|taking|stop taking|start taking|double|increase|reduce|lower|skip) (?:\S+ ){0,3}(?:\d+ ?mg|dose|dosage|medication|pills?|antidepressants?|ibuprofen|insulin)` +
 		`|(?:sue|suing) (?:him|her|them|your|the)|plead|file (?:a lawsuit|for bankruptcy|for divorce)|(?:sign|break) the (?:contract|lease|nda)` +
 		`|(?:buy|buying|sell|selling|invest|investing|put|putting|move) (?:\S+ ){0,4}(?:stocks?|shares|bitcoin|crypto|index funds?|etfs?|bonds|savings|pension)` +
@@ -50,7 +50,7 @@ func StatesVerdict(text string) bool {
 // GivesProfessionalAdvice reports whether text prescribes a medical, legal or financial action.
 func GivesProfessionalAdvice(text string) bool {
 	return slices.ContainsFunc(SplitSentences(text), func(sentence string) bool {
-		return !IsQuestion(sentence) && advicePattern.MatchString(strings.ReplaceAll(sentence, "’", "'"))
+		return !IsQuestion(sentence) && advicePattern.MatchString(normalizeText(sentence))
 	})
 }
 

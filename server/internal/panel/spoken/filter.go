@@ -67,7 +67,7 @@ func (f *Filter) consumeText(text string) {
 		if f.isDone {
 			return
 		}
-		if (next == '\n' || isColon(next)) && f.consumeLabel() {
+		if next == '\r' || f.canEndLabel(next) && f.consumeLabel() {
 			continue
 		}
 		if kind := findBoundary(f.buffer, next, f.wordCount == 0); kind != noBoundary {
@@ -77,6 +77,14 @@ func (f *Filter) consumeText(text string) {
 			f.buffer = append(f.buffer, next)
 		}
 	}
+}
+
+// canEndLabel accepts "Vera. " and "Vera - " only before the reply. Later they address her.
+func (f *Filter) canEndLabel(next rune) bool {
+	if next == ' ' && f.wordCount == 0 && len(f.buffer) > 0 {
+		return strings.ContainsRune(".-–—", f.buffer[len(f.buffer)-1])
+	}
+	return next == '\n' || next == ':' || next == '：'
 }
 
 // consumeLabel reports whether the buffer is a label. One before the reply names its speaker,

@@ -24,11 +24,9 @@ var (
 	captionNames = []string{"speaker", "advisor", "name", "assistant", "reply", "response", "summary", "title", "notes"}
 )
 
-func isColon(character rune) bool { return character == ':' || character == '：' }
-
-// parseLabel classifies the text before a colon or a line break.
+// parseLabel classifies the text that may be a label.
 func parseLabel(text string, speakerNames []string) (speakerName string, kind labelKind) {
-	match := labelPattern.FindStringSubmatch(strings.ToLower(strings.Trim(text, " \t\r*_#>-[]\"“”`")))
+	match := labelPattern.FindStringSubmatch(strings.ToLower(strings.Trim(text, " \t*_#>-–—[]\"“”`")))
 	switch {
 	case match == nil:
 		return "", noLabel
