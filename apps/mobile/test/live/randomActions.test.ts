@@ -75,6 +75,7 @@ test("random actions end with a usable talk button and the server's transcript",
 
       await recover(device);
       await device.sayWithButton('finally');
+      await device.advanceUntil(() => device.userTexts.at(-1) === 'finally');
       await device.waitUntilPlaying();
       await device.finishRound();
 
