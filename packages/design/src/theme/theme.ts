@@ -1,4 +1,5 @@
-import { useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 import { mixColors } from './color';
 import { darkColors, lightColors, type ColorName, type Colors } from './tokens';
 
@@ -21,6 +22,14 @@ export const lightTheme: Theme = {
   getTint: name => mixColors(lightColors[name], lightColors.surface, 0.125),
 };
 
+function subscribe(listener: () => void) {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+const getSystemTheme = () => (Appearance.getColorScheme() === 'dark' ? darkTheme : lightTheme);
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  // react-native-web's useColorScheme resubscribes on every render, and so can miss a change.
+  return useSyncExternalStore(subscribe, getSystemTheme);
 }
