@@ -8,7 +8,7 @@ import type { SignInFlow } from '../hooks/useSignIn';
 import { Disclaimer } from './Disclaimer';
 import { FORM_WIDTH } from './formWidth';
 
-const MIN_RING_SIZE = 112;
+const MIN_RING_SIZE = 80;
 const MAX_RING_SIZE = 264;
 
 interface EmailStepProps {
