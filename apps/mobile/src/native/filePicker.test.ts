@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
 import { disk } from '../../test/nativeLibraries/fileSystem';
-import { FileAccessDeniedError } from '../services';
+import { FileAccessDeniedError, type FileSource } from '../services';
 import { filePicker } from './filePicker';
 
 jest.mock('@dr.pogodin/react-native-fs', () =>
@@ -24,12 +24,33 @@ jest.mock('@react-native-documents/picker', () => ({
 
 const DOCUMENT = { uri: 'content://documents/1', name: 'My deck.pdf', type: 'application/pdf' };
 
-afterEach(() => jest.restoreAllMocks());
+async function pickFiles(source: FileSource) {
+  const [pickedFiles] = await Promise.all([filePicker.pickFiles(source), jest.runAllTimersAsync()]);
+  return pickedFiles;
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.replaceProperty(Platform, 'OS', 'ios');
+});
+
+afterEach(() => jest.useRealTimers());
+
+test('on iOS the result waits until the picker is gone', async () => {
+  jest.mocked(launchImageLibrary).mockResolvedValue({ didCancel: true });
+  const onPicked = jest.fn();
+  void filePicker.pickFiles('photos').then(onPicked);
+
+  await jest.advanceTimersByTimeAsync(499);
+  expect(onPicked).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(onPicked).toHaveBeenCalled();
+});
 
 test('photos are scaled and converted from HEIC', async () => {
   jest.mocked(launchImageLibrary).mockResolvedValue({ didCancel: true });
 
-  await filePicker.pickFiles('photos');
+  await pickFiles('photos');
 
   expect(launchImageLibrary).toHaveBeenCalledWith(
     expect.objectContaining({
@@ -46,7 +67,7 @@ test("a photo moves into the app's files with a standard type", async () => {
   const assets = [{ uri: 'file:///tmp/photo%201.jpg', type: 'image/jpg' }];
   jest.mocked(launchImageLibrary).mockResolvedValue({ assets });
 
-  expect(await filePicker.pickFiles('photos')).toEqual([
+  expect(await pickFiles('photos')).toEqual([
     {
       uri: expect.stringContaining('/Caches/files/'),
       name: 'image-1.jpeg',
@@ -59,26 +80,26 @@ test("a photo moves into the app's files with a standard type", async () => {
 test('cancelling the photo picker yields no files', async () => {
   jest.mocked(launchImageLibrary).mockResolvedValue({ didCancel: true });
 
-  expect(await filePicker.pickFiles('photos')).toEqual([]);
+  expect(await pickFiles('photos')).toEqual([]);
 });
 
 test("the photo picker's permission error is a denial", async () => {
   jest.mocked(launchImageLibrary).mockResolvedValue({ errorCode: 'permission' });
 
-  await expect(filePicker.pickFiles('photos')).rejects.toBeInstanceOf(FileAccessDeniedError);
+  await expect(pickFiles('photos')).rejects.toBeInstanceOf(FileAccessDeniedError);
 });
 
 test('a blocked camera on iOS is a denial', async () => {
   jest.mocked(request).mockResolvedValueOnce('blocked');
 
-  await expect(filePicker.pickFiles('camera')).rejects.toBeInstanceOf(FileAccessDeniedError);
+  await expect(pickFiles('camera')).rejects.toBeInstanceOf(FileAccessDeniedError);
 });
 
 test("Android's camera opens without a permission", async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   jest.mocked(launchCamera).mockResolvedValue({ didCancel: true });
 
-  await filePicker.pickFiles('camera');
+  await pickFiles('camera');
 
   expect(launchCamera).toHaveBeenCalled();
   expect(request).not.toHaveBeenCalled();
@@ -93,7 +114,7 @@ test('a document is copied and keeps its name', async () => {
       { status: 'success', sourceUri: DOCUMENT.uri, localUri: 'file:///cache/document' },
     ]);
 
-  expect(await filePicker.pickFiles('documents')).toMatchObject([
+  expect(await pickFiles('documents')).toMatchObject([
     { name: 'My deck.pdf', mimeType: 'application/pdf', sizeBytes: 3 },
   ]);
 });
@@ -104,11 +125,11 @@ test('a document that cannot be copied rejects with the cause', async () => {
     .mocked(keepLocalCopy)
     .mockResolvedValue([{ status: 'error', sourceUri: DOCUMENT.uri, copyError: 'offline' }]);
 
-  await expect(filePicker.pickFiles('documents')).rejects.toThrow('offline');
+  await expect(pickFiles('documents')).rejects.toThrow('offline');
 });
 
 test('cancelling the document picker yields no files', async () => {
   jest.mocked(pick).mockRejectedValue({ code: 'OPERATION_CANCELED' });
 
-  expect(await filePicker.pickFiles('documents')).toEqual([]);
+  expect(await pickFiles('documents')).toEqual([]);
 });

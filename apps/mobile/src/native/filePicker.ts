@@ -6,6 +6,7 @@ import {
   types,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import {
   launchCamera,
   launchImageLibrary,
@@ -32,6 +33,7 @@ const IMAGE_OPTIONS: OptionsCommon = {
   assetRepresentationMode: 'compatible',
 };
 const UNLIMITED_SELECTION = 0;
+const IOS_DISMISSAL_MS = 500;
 
 function adoptImage(asset: Asset, index: number): Promise<LocalFile> {
   if (!asset.uri) throw new Error(`the picked image at index ${index} has no uri`);
@@ -88,5 +90,12 @@ const PICKERS: Record<FileSource, () => Promise<LocalFile[]>> = {
 
 export const filePicker: FilePicker = {
   sources: ['photos', 'camera', 'documents'],
-  pickFiles: source => PICKERS[source](),
+  async pickFiles(source) {
+    const pickedFiles = await PICKERS[source]();
+    // iOS answers while the picker still slides away. A sheet under it cannot close until then.
+    if (Platform.OS === 'ios') {
+      await new Promise<void>(resolve => setTimeout(resolve, IOS_DISMISSAL_MS));
+    }
+    return pickedFiles;
+  },
 };
