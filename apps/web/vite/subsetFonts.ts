@@ -76,7 +76,10 @@ export function subsetFonts(): Plugin {
     name: 'subset-fonts',
     async buildStart() {
       await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-      const iconRanges = Object.values(allowedGlyphs).map(point => [point, point] as const);
+      // A font supplies a line's metrics only if its range includes the space.
+      const iconRanges = [0x20, ...Object.values(allowedGlyphs)].map(
+        point => [point, point] as const
+      );
       const iconFontPath = require.resolve(`${ICON_PACKAGE}/fonts/${ICON_FAMILY}.ttf`);
       const rules = [await writeSubset(iconFontPath, 'icons', iconRanges)];
       for (const family of TEXT_FAMILIES) {
