@@ -56,7 +56,7 @@ func classifyError(err error) (code apperror.Code, message string) {
 		return coded.Code, coded.Message
 	}
 	switch state := postgres.GetState(err); {
-	case errors.Is(err, syscall.ENOSPC), errors.Is(err, syscall.EDQUOT), state == postgres.DiskFull:
+	case errors.Is(err, syscall.ENOSPC), errors.Is(err, syscall.EDQUOT), errors.Is(err, syscall.EFBIG), state == postgres.DiskFull:
 		return apperror.StorageFull, "server storage is full"
 	case state == postgres.ForeignKeyViolation:
 		return apperror.NotFound, "resource was deleted during the request"
