@@ -64,6 +64,9 @@ func (e *chatError) isLoading() bool {
 
 // GetStatusCode returns the HTTP status in the error of any adapter of this package, or zero.
 func GetStatusCode(err error) int {
+	if err == nil {
+		return 0
+	}
 	if failure, isFailure := errors.AsType[*chatError](err); isFailure {
 		return failure.statusCode
 	}
