@@ -28,6 +28,7 @@ export * from './components/Switch';
 export * from './components/Text';
 export * from './components/TextField';
 export * from './components/Touchable';
+export * from './components/useAnnouncement';
 export * from './iconNames';
 export * from './theme/theme';
 export * from './theme/tokens';

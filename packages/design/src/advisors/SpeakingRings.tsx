@@ -15,7 +15,7 @@ interface RingProps {
 function Ring({ color, progress, order }: RingProps) {
   const pulseStyle = useAnimatedStyle(() => {
     const wave = Math.sin(2 * Math.PI * progress.get() - 0.7 * order);
-    return { transform: [{ scale: 1 + order * (0.15 + 0.04 * wave) }] };
+    return { transform: [{ scale: 1 + order * (0.17 + 0.035 * wave) }] };
   });
   return (
     <Animated.View

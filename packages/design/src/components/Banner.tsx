@@ -6,6 +6,7 @@ import { useIsLargeText } from '../theme/useLayout';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
   info: { color: 'accent', icon: 'information-outline' },
@@ -28,6 +29,7 @@ export function Banner({ message, detail, tone = 'info', icon, action, style }: 
   const { getTint } = useTheme();
   const isStacked = useIsLargeText();
   const { color } = TONES[tone];
+  useAnnouncement(tone === 'danger' || tone === 'warning' ? message : null);
 
   return (
     <View

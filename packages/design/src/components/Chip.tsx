@@ -21,6 +21,7 @@ export interface ChipProps {
   isSelected?: boolean;
   isDisabled?: boolean;
   accessibilityLabel?: string;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -36,6 +37,7 @@ export function Chip({
   color = isSelected ? 'accent' : 'text',
   isDisabled,
   accessibilityLabel = label,
+  maxFontSizeMultiplier,
   style,
 }: ChipProps) {
   const { colors, getTint } = useTheme();
@@ -60,7 +62,13 @@ export function Chip({
     >
       {leading}
       {leadingIcon && <Icon name={leadingIcon} color={iconColor ?? color} size={18} />}
-      <Text variant="smallStrong" color={color} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="smallStrong"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} color="textSecondary" size={18} />}

@@ -19,7 +19,7 @@ export function SegmentedControl<Value extends string>({
   onValueChange,
 }: SegmentedControlProps<Value>) {
   const { colors, isDark } = useTheme();
-  const selectedStyle = { backgroundColor: isDark ? colors.background : colors.surface };
+  const selectedColor = isDark ? 'background' : 'surface';
 
   return (
     <View
@@ -34,8 +34,9 @@ export function SegmentedControl<Value extends string>({
             key={option.value}
             role="tab"
             aria-selected={isSelected}
+            highlightColor={isSelected ? selectedColor : 'text'}
             onPress={() => onValueChange(option.value)}
-            style={[styles.segment, isSelected && selectedStyle]}
+            style={[styles.segment, isSelected && { backgroundColor: colors[selectedColor] }]}
           >
             <Text variant="smallStrong" color={isSelected ? 'text' : 'textMuted'}>
               {option.label}

@@ -18,6 +18,8 @@ export interface SheetProps {
   closeLabel?: string;
   /** The user tapped outside, or pressed Back, Escape or the close button. */
   onClose: () => void;
+  /** Focus a field from here: `autoFocus` is unreliable inside a modal. */
+  onShown?: () => void;
   /** The sheet is gone. iOS cannot present another modal or a picker before this. */
   onHidden?: () => void;
   children: ReactNode;
@@ -35,6 +37,7 @@ export function Sheet(props: SheetProps) {
     <Modal
       // On iOS, onModalHide precedes the native dismissal.
       {...(onHidden && { [Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide']: onHidden })}
+      onModalShow={() => props.onShown?.()}
       isVisible={isVisible}
       aria-label={title}
       animationIn={isSliding ? 'slideInUp' : 'fadeIn'}
@@ -71,7 +74,7 @@ export function Sheet(props: SheetProps) {
         >
           {!isTitleHidden && (
             <View style={styles.header}>
-              <Text variant="heading" headingLevel={2} style={styles.title}>
+              <Text variant="heading" headingLevel={2} numberOfLines={2} style={styles.title}>
                 {title}
               </Text>
               {closeLabel && <IconButton icon="close" label={closeLabel} onPress={onClose} />}
@@ -118,7 +121,7 @@ const styles = StyleSheet.create({
     paddingLeft: PADDING,
     paddingRight: space.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: space.md, padding: PADDING, paddingTop: space.sm },
   untitledContent: { paddingTop: space.xl },
 });

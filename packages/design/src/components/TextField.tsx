@@ -14,6 +14,7 @@ import { radius, space } from '../theme/tokens';
 import { useTextStyle } from '../theme/useTextStyle';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const PADDING = space.md;
 
@@ -54,6 +55,7 @@ export function TextField({
   const text = useTextStyle('body');
   const [isFocused, setIsFocused] = useState(false);
   const errorId = useId();
+  useAnnouncement(error);
   const restingBorderColor = isFocused ? colors.accent : colors.border;
   const borderColor = error ? colors.danger : restingBorderColor;
   const height = lineCount * text.scaledLineHeight + 2 * PADDING;

@@ -11,7 +11,9 @@ import {
   type IconName,
   type TouchableProps,
 } from '@quintet/design';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+const MIN_HEIGHT_FOR_LARGE_BUTTON = 700;
 
 interface CarButtonProps extends TouchableProps {
   icon: IconName;
@@ -36,6 +38,7 @@ export function CarButton({
   ...touchableProps
 }: CarButtonProps) {
   const { colors, isDark } = useTheme();
+  const isLarge = useWindowDimensions().height >= MIN_HEIGHT_FOR_LARGE_BUTTON && isPrimary;
   const isFilled = isPrimary && !touchableProps.disabled;
   const enabledColor = isPrimary ? 'onAccent' : color;
   const contentColor = touchableProps.disabled ? 'textMuted' : enabledColor;
@@ -59,9 +62,14 @@ export function CarButton({
       {isLoading ? (
         <Spinner color={contentColor} />
       ) : (
-        <Icon name={icon} color={contentColor} size={isPrimary ? 56 : 40} />
+        <Icon name={icon} color={contentColor} size={isLarge ? 76 : 44} />
       )}
-      <Text variant="heading" color={contentColor} isCentered maxFontSizeMultiplier={1.2}>
+      <Text
+        variant={isLarge ? 'title' : 'heading'}
+        color={contentColor}
+        isCentered
+        maxFontSizeMultiplier={1.2}
+      >
         {label}
       </Text>
     </Touchable>

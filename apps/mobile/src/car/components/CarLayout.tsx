@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     paddingLeft: space.xs,
     paddingRight: layout.gutter,
   },
-  title: { flex: 1 },
+  title: { flex: 1, marginRight: space.sm },
   displayContent: {
     flexGrow: 1,
     alignItems: 'center',

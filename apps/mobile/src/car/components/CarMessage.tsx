@@ -1,7 +1,7 @@
 import { IconBadge, space, Text, type ColorName, type IconName } from '@quintet/design';
 import { StyleSheet, View } from 'react-native';
 
-const MIN_HEIGHT_FOR_ICON = 240;
+const MIN_HEIGHT_FOR_ICON = 230;
 
 interface CarMessageProps {
   height: number;

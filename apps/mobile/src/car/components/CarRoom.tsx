@@ -3,6 +3,7 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../api/useIsOnline';
+import { selectPausedPhase } from '../../live/hooks/liveSelectors';
 import { useEndHuddle, type EndCommand } from '../../live/hooks/useEndHuddle';
 import { useLiveSession, useLiveState } from '../../live/hooks/useLiveState';
 import { usePauseNotice, type PausedPhase } from '../../live/hooks/usePauseNotice';
@@ -25,9 +26,14 @@ function PausedHuddle({ phase, endCommand }: { phase: PausedPhase; endCommand: E
   const navigation = useNavigation();
   const session = useLiveSession();
   const { icon, color, title, ...notice } = usePauseNotice(phase);
+  const isListeningForResume = useLiveState(state => state.isListeningForResume);
   const failure = endCommand.hasFailed || !notice.isOnline ? 'network' : notice.failure;
-  const hint = notice.needsCredits ? t('car.outOfCredits') : undefined;
-  const message = failure ? t(`errors.${failure}`) : hint;
+
+  function getMessage() {
+    if (failure) return t(`errors.${failure}`);
+    if (notice.needsCredits) return t('car.outOfCredits');
+    return isListeningForResume ? t('car.sayResume') : undefined;
+  }
 
   function resumeHuddle() {
     endCommand.clearFailure();
@@ -36,7 +42,15 @@ function PausedHuddle({ phase, endCommand }: { phase: PausedPhase; endCommand: E
 
   return (
     <HuddleLayout
-      renderDisplay={height => <CarMessage {...{ height, icon, color, title, message }} />}
+      renderDisplay={height => (
+        <CarMessage
+          height={height}
+          icon={icon}
+          color={color}
+          title={title}
+          message={getMessage()}
+        />
+      )}
     >
       {notice.needsCredits ? (
         <CarButton
@@ -106,14 +120,14 @@ export function CarRoom() {
   const { t } = useTranslation();
   const session = useLiveSession();
   const phase = useLiveState(state => state.phase);
+  const pausedPhase = useLiveState(selectPausedPhase);
   const isPlaybackBlocked = useLiveState(state => state.isPlaybackBlocked);
   const endCommand = useEndHuddle();
   useTalkKey();
 
   if (phase.name === 'failed')
     return <CarLoadFailure code={phase.code} onRetry={() => void session.load()} />;
-  if (phase.name === 'paused' && !endCommand.isEnding)
-    return <PausedHuddle phase={phase} endCommand={endCommand} />;
+  if (pausedPhase) return <PausedHuddle phase={pausedPhase} endCommand={endCommand} />;
   if (phase.name === 'ended') return <EndedHuddle />;
 
   function renderControls() {

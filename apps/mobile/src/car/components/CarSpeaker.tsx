@@ -2,7 +2,7 @@ import { AdvisorAvatar, radius, Spinner, Text, useTheme, Waveform } from '@quint
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { selectCurrentAdvisorId } from '../../live/hooks/liveSelectors';
-import { useAnnouncement } from '../../live/hooks/useAnnouncement';
+import { useScreenAnnouncement } from '../../live/hooks/useScreenAnnouncement';
 import { useCredits } from '../../live/hooks/useCredits';
 import { useLiveState } from '../../live/hooks/useLiveState';
 import { useLiveStatus } from '../../live/hooks/useLiveStatus';
@@ -10,7 +10,7 @@ import { useLiveStatus } from '../../live/hooks/useLiveStatus';
 const MAX_PICTURE_SIZE = 112;
 const MIN_PICTURE_SIZE = 48;
 /** The height of the two lines of text and their spacing. */
-const TEXT_HEIGHT = 90;
+const TEXT_HEIGHT = 96;
 /** The speaking rings reach this far, as a multiple of the picture's size. */
 const RING_SCALE = 1.45;
 
@@ -20,7 +20,8 @@ function useWarning(): string | null {
   const { isLow } = useCredits();
   return useLiveState(({ phase, textOnlyReason, isConnectionSlow, isVoiceAudible }) => {
     if (phase.name !== 'active') return null;
-    if (textOnlyReason) return t(`car.textOnly.${textOnlyReason}`);
+    // Car Audio overrides the text-only setting.
+    if (textOnlyReason && textOnlyReason !== 'setting') return t(`car.textOnly.${textOnlyReason}`);
     if (isLow) return t('live.banners.lowCredit');
     if (isConnectionSlow || !phase.isConnected) return t('car.weakConnection');
     return isVoiceAudible ? null : t('errors.speech_unavailable');
@@ -36,7 +37,7 @@ export function CarSpeaker({ height }: { height: number }) {
   const status = useLiveStatus();
   const warning = useWarning();
   const size = Math.min(MAX_PICTURE_SIZE, Math.floor((height - TEXT_HEIGHT) / RING_SCALE));
-  useAnnouncement(status.isAnnounced ? status.text : null);
+  useScreenAnnouncement(status.isAnnounced ? status.text : null);
 
   return (
     <>
@@ -71,7 +72,7 @@ export function CarSpeaker({ height }: { height: number }) {
       )}
       <Text
         testID="car-status"
-        variant="title"
+        variant={advisorId && size === MAX_PICTURE_SIZE ? 'display' : 'title'}
         isCentered
         maxFontSizeMultiplier={1.1}
         aria-live={status.isAnnounced ? 'polite' : 'off'}

@@ -5,6 +5,7 @@ export const car = {
   talk: 'Talk',
   skipAdvisor: 'Skip advisor',
   commands: 'Say “pause”, “skip” or “end huddle”',
+  sayResume: 'Say “resume” to continue',
   finding: 'Finding your huddle',
   noHuddle: {
     title: 'No huddle to continue',
@@ -15,7 +16,6 @@ export const car = {
   weakConnection: 'Weak connection. Your words are saved.',
   outOfCredits: 'Add credits when you’ve parked.',
   textOnly: {
-    setting: 'Text only is on. Turn it off in Settings to talk here.',
     microphone_denied: 'The microphone is off. Allow it when you’ve parked.',
     no_transcription: 'Speech isn’t available right now.',
   },

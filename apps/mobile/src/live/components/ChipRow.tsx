@@ -1,13 +1,24 @@
-import { Chip, space, type ChipProps } from '@quintet/design';
+import { Chip, space, useFontScale, type ChipProps } from '@quintet/design';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { MAX_BAR_FONT_SCALE } from './barFontScale';
 
 /** Below this width, a row of chips fits only without its icons. */
 const MIN_WIDTH_FOR_ICONS = 360;
+const ICON_WIDTH = 24;
 
-export function RowChip({ icon, ...chipProps }: ChipProps) {
-  const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
-  return <Chip {...chipProps} icon={hasRoomForIcon ? icon : undefined} />;
+/** `minWidth` leaves out the icon. */
+export function RowChip({ icon, minWidth = 0, ...chipProps }: ChipProps & { minWidth?: number }) {
+  const fontScale = Math.min(useFontScale(), MAX_BAR_FONT_SCALE);
+  const hasIcon = useWindowDimensions().width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  return (
+    <Chip
+      {...chipProps}
+      icon={hasIcon ? icon : undefined}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      style={[styles.chip, { minWidth: minWidth * fontScale + (hasIcon ? ICON_WIDTH : 0) }]}
+    />
+  );
 }
 
 /** One centred line of chips, which scrolls sideways when large text makes it too long. */
@@ -27,6 +38,7 @@ export function ChipRow({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
+  chip: { justifyContent: 'center' },
   row: { flexGrow: 0, flexShrink: 0 },
   content: {
     flexGrow: 1,

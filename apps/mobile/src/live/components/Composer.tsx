@@ -9,7 +9,7 @@ interface ComposerProps {
   placeholder?: string;
   autoFocus?: boolean;
   leading?: ReactNode;
-  /** Drawn in place of the send button while the field is empty. */
+  /** Drawn in place of the send button while the field is empty or the user talks. */
   emptyButton?: ReactNode;
 }
 
@@ -18,6 +18,7 @@ export function Composer({ placeholder, emptyButton, ...fieldProps }: ComposerPr
   const session = useLiveSession();
   const { composerTexts } = useSessionHolder();
   const askedAdvisorId = useLiveState(state => state.askedAdvisorId);
+  const isTalking = useLiveState(state => state.talkState !== 'idle');
   const [text, setText] = useState(composerTexts.get(session.huddleId) ?? '');
 
   function changeText(newText: string) {
@@ -43,7 +44,7 @@ export function Composer({ placeholder, emptyButton, ...fieldProps }: ComposerPr
       value={text}
       onChangeText={changeText}
       onSend={sendText}
-      button={text === '' && emptyButton}
+      button={(text === '' || isTalking) && emptyButton}
     />
   );
 }

@@ -4,6 +4,8 @@ import { useState } from 'react';
 import { AttachSheet } from '../../attachments/components/AttachSheet';
 import { UploadList } from '../../attachments/components/UploadList';
 import { useAttach } from '../../attachments/hooks/useAttach';
+import { selectIsActive, selectPausedPhase } from '../hooks/liveSelectors';
+import { stopToggledTalk } from '../hooks/tapTalk';
 import type { EndCommand } from '../hooks/useEndHuddle';
 import { useLiveSession, useLiveState } from '../hooks/useLiveState';
 import { AskSheet } from './AskSheet';
@@ -30,28 +32,33 @@ interface ControlsProps {
 export function Controls({ density, endCommand, isEditingDraft, onCloseDraft }: ControlsProps) {
   const navigation = useNavigation();
   const isWide = useIsWide();
-  const { huddleId } = useLiveSession();
-  const phase = useLiveState(state => state.phase);
+  const session = useLiveSession();
+  const { huddleId } = session;
+  const isActive = useLiveState(selectIsActive);
+  const pausedPhase = useLiveState(selectPausedPhase);
   const isTextOnly = useLiveState(state => state.textOnlyReason !== null);
   const attach = useAttach(huddleId);
   const [isTyping, setIsTyping] = useState(false);
   const [isAskVisible, setIsAskVisible] = useState(false);
 
-  const isActive = phase.name === 'active';
   const isCompact = density !== 'regular';
   const isMinimal = density === 'minimal';
   const hasTextField = isWide || isTextOnly || isTyping;
-  const startTyping = () => setIsTyping(true);
   const actions: ToolActions = {
     onAttach: () => attach.open(),
     onOpenWhiteboard: () => navigation.navigate('Whiteboard', { huddleId }),
     onAsk: () => setIsAskVisible(true),
   };
 
+  function startTyping() {
+    stopToggledTalk(session);
+    setIsTyping(true);
+  }
+
   function renderControls() {
     if (isEditingDraft) return <DraftEditor lineCount={isMinimal ? 2 : 5} onClose={onCloseDraft} />;
-    if (phase.name === 'paused' && !endCommand.isEnding) {
-      return <PausePanel phase={phase} endCommand={endCommand} isCompact={isCompact} />;
+    if (pausedPhase) {
+      return <PausePanel phase={pausedPhase} endCommand={endCommand} isCompact={isCompact} />;
     }
     if (!isActive) return <ControlsSkeleton />;
     if (isWide) return <WideControls {...actions} />;
@@ -66,7 +73,7 @@ export function Controls({ density, endCommand, isEditingDraft, onCloseDraft }: 
   return (
     <>
       <BannerStack>
-        {isActive && <Prompts onType={hasTextField ? undefined : startTyping} />}
+        {isActive && <Prompts onType={hasTextField || isEditingDraft ? undefined : startTyping} />}
         <UploadList attach={attach} />
       </BannerStack>
       <Dock>{renderControls()}</Dock>

@@ -8,6 +8,9 @@ import { selectIsPanelBusy } from '../hooks/liveSelectors';
 import { useLiveSession, useLiveState } from '../hooks/useLiveState';
 import { ChipRow, RowChip } from './ChipRow';
 
+/** Fits either label, so that the neighbouring chips stay under the thumb. */
+const ROUND_CHIP_WIDTH = 107;
+
 /** "Skip" while the panel has the floor, "Keep going" while it is silent. */
 export function RoundChip() {
   const { t } = useTranslation();
@@ -18,7 +21,7 @@ export function RoundChip() {
       label={t(isPanelBusy ? 'live.controls.skip' : 'live.controls.keepGoing')}
       icon={isPanelBusy ? 'skip-next' : 'fast-forward-outline'}
       onPress={() => (isPanelBusy ? session.skipAdvisor() : session.continueRound())}
-      style={styles.roundChip}
+      minWidth={ROUND_CHIP_WIDTH}
     />
   );
 }
@@ -66,7 +69,5 @@ export function HuddleChips() {
 }
 
 const styles = StyleSheet.create({
-  // Wide enough for either label, so that its neighbours stay under the thumb.
-  roundChip: { justifyContent: 'center', minWidth: 106 },
   error: { marginHorizontal: space.md, marginTop: space.xs },
 });

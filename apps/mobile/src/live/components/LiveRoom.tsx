@@ -1,6 +1,8 @@
-import { layout, useFontScale, useIsLargeText, useIsWide } from '@quintet/design';
+import { layout, space, useFontScale, useIsLargeText, useIsWide } from '@quintet/design';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { selectPausedPhase } from '../hooks/liveSelectors';
+import { stopToggledTalk } from '../hooks/tapTalk';
 import { useEndHuddle } from '../hooks/useEndHuddle';
 import { useLiveSession, useLiveState } from '../hooks/useLiveState';
 import { useTalkKey } from '../hooks/useTalkKey';
@@ -30,6 +32,7 @@ export function LiveRoom() {
   const session = useLiveSession();
   const phase = useLiveState(state => state.phase);
   const isLoading = useLiveState(state => state.phase.name === 'opening' && !state.turns.length);
+  const isPaused = useLiveState(selectPausedPhase) !== null;
   const hasDraft = useLiveState(state => state.draft !== null);
   const endCommand = useEndHuddle();
   const isWide = useIsWide();
@@ -43,12 +46,12 @@ export function LiveRoom() {
   if (isDraftOpen && !hasDraft) setIsDraftOpen(false);
   const density = getDensity(size.height, isLargeText);
   const hasPanelColumn = isWide && size.width >= MIN_CONVERSATION_WIDTH + panelColumnWidth;
-  const isPaused = phase.name === 'paused' && !endCommand.isEnding;
-  const hasArc = !hasPanelColumn && (density === 'regular' || (density === 'compact' && !isPaused));
+  const hasArc = !hasPanelColumn && !isPaused && density !== 'minimal';
 
   function openDraft() {
     // An edit holds the draft, so that it is not sent while the user reads it.
     session.editDraft(session.store.getState().draft?.text ?? '');
+    stopToggledTalk(session);
     setIsDraftOpen(true);
   }
 
@@ -63,7 +66,7 @@ export function LiveRoom() {
 
   return (
     <View style={styles.room} onLayout={event => setSize(event.nativeEvent.layout)}>
-      <View style={styles.center}>
+      <View style={[styles.center, isWide && styles.wideCenter]}>
         <View style={styles.conversation}>
           <LiveHeader onEnd={endCommand.endHuddle} />
           {phase.name === 'active' && density !== 'minimal' && (
@@ -71,7 +74,7 @@ export function LiveRoom() {
               <ModeBanner />
             </BannerStack>
           )}
-          {hasArc && <AdvisorArc isCompact={density === 'compact' || isPaused} />}
+          {hasArc && <AdvisorArc isCompact={density === 'compact'} />}
           {!hasPanelColumn && !isPaused && <StatusLine />}
           {isLoading ? (
             <TranscriptSkeleton />
@@ -95,5 +98,6 @@ export function LiveRoom() {
 const styles = StyleSheet.create({
   room: { flex: 1, flexDirection: 'row' },
   center: { flex: 1, alignItems: 'center' },
+  wideCenter: { paddingTop: space.sm },
   conversation: { flex: 1, width: '100%', maxWidth: layout.contentWidth },
 });

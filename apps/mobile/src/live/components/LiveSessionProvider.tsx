@@ -5,6 +5,7 @@ import { useApi } from '../../api/ApiContext';
 import { useCapabilities, useUser } from '../../api/user';
 import type { StackParams } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
+import { watchPendingStops } from '../connection/pendingStops';
 import { createLiveSession } from '../createLiveSession';
 import { createSessionHolder } from '../hooks/sessionHolder';
 import { SessionHolderContext } from '../hooks/useSessionHolder';
@@ -51,6 +52,8 @@ export function LiveSessionProvider({ children }: { children: ReactNode }) {
       ),
     [api, services]
   );
+
+  useEffect(() => watchPendingStops(api, services.storage), [api, services]);
 
   useEffect(() => {
     preferencesRef.current = preferences;

@@ -2,7 +2,7 @@ import { Banner, Button, Notice, space } from '@quintet/design';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useScreenAnnouncement } from '../hooks/useScreenAnnouncement';
 import type { EndCommand } from '../hooks/useEndHuddle';
 import { useLiveSession } from '../hooks/useLiveState';
 import { usePauseNotice, type PausedPhase } from '../hooks/usePauseNotice';
@@ -20,7 +20,7 @@ export function PausePanel({ phase, endCommand, isCompact }: PausePanelProps) {
   const session = useLiveSession();
   const notice = usePauseNotice(phase);
   const failure = endCommand.hasFailed ? 'network' : notice.failure;
-  useAnnouncement(notice.title);
+  useScreenAnnouncement(notice.title);
 
   function resumeHuddle() {
     endCommand.clearFailure();

@@ -1,12 +1,12 @@
 import { space, Spinner, Text, Waveform } from '@quintet/design';
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useScreenAnnouncement } from '../hooks/useScreenAnnouncement';
 import { useLiveStatus } from '../hooks/useLiveStatus';
 import { MAX_BAR_FONT_SCALE } from './barFontScale';
 
 export function StatusLine() {
   const { text, color, indicator, isAnnounced } = useLiveStatus();
-  useAnnouncement(isAnnounced ? text : null);
+  useScreenAnnouncement(isAnnounced ? text : null);
 
   return (
     <View style={styles.line}>

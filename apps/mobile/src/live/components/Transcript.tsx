@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, StyleSheet, View, type ListRenderItem } from 'react-native';
 import { buildTranscriptRows, type TranscriptRow } from '../../transcript/transcriptRows';
 import { TurnRow } from '../../transcript/TurnRow';
-import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useScreenAnnouncement } from '../hooks/useScreenAnnouncement';
 import { useLiveSession, useLiveState } from '../hooks/useLiveState';
 import { EdgeFade } from './EdgeFade';
 import { PendingTurns, type PendingTurnsProps } from './PendingTurns';
@@ -23,7 +23,7 @@ const getRowKey = (row: TranscriptRow) => row.turn.id;
 /** Without voices, a screen reader reads each reply once it is complete. */
 function useReplyAnnouncement() {
   const { t } = useTranslation();
-  useAnnouncement(
+  useScreenAnnouncement(
     useLiveState(({ phase, turns, isVoiceAudible }) => {
       const turn = turns.at(-1);
       if (isVoiceAudible || phase.name !== 'active') return null;
@@ -82,6 +82,8 @@ export function Transcript(pendingTurnsProps: PendingTurnsProps) {
         }}
         onContentSizeChange={() => isFollowing && scrollOffset.current > 0 && scrollTo(0)}
         scrollEventThrottle={32}
+        // The composer's return key breaks the line, so dragging is what closes a phone's keyboard.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         style={styles.list}

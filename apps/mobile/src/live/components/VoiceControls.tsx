@@ -1,4 +1,5 @@
 import {
+  fonts,
   Icon,
   layout,
   radius,
@@ -23,7 +24,13 @@ export interface ToolActions {
 function Caption({ text }: { text: string }) {
   // Five captions share the width of a phone, which leaves them no room to grow.
   return (
-    <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1}>
+    <Text
+      variant="caption"
+      color="textSecondary"
+      isCentered
+      maxFontSizeMultiplier={1}
+      style={styles.caption}
+    >
       {text}
     </Text>
   );
@@ -89,10 +96,13 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 440,
     paddingTop: space.sm,
+    paddingHorizontal: space.xs,
   },
-  side: { flex: 1, flexDirection: 'row', justifyContent: 'space-evenly' },
-  talk: { alignItems: 'center', gap: space.sm, width: 96 },
-  tool: { alignItems: 'center', gap: 6, minWidth: layout.touchTarget, borderRadius: radius.md },
+  side: { flex: 1, flexDirection: 'row' },
+  talk: { alignItems: 'center', gap: space.sm, paddingHorizontal: space.sm },
+  tool: { flex: 1, alignItems: 'center', gap: 6, paddingVertical: 6, borderRadius: radius.md },
+  // On a small phone a long caption borrows room from its neighbours instead of wrapping.
+  caption: { marginHorizontal: -space.lg, fontFamily: fonts.medium, fontSize: 11.5 },
   toolDisc: {
     alignItems: 'center',
     justifyContent: 'center',

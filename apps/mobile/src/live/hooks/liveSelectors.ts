@@ -4,6 +4,10 @@ import type { LiveState } from '../liveState';
 
 export const selectIsActive = (state: LiveState) => state.phase.name === 'active';
 
+/** The session also counts as paused while it ends, which the screens show as progress instead. */
+export const selectPausedPhase = ({ phase, isEnding }: LiveState) =>
+  phase.name === 'paused' && !isEnding ? phase : null;
+
 export const selectIsReconnecting = ({ phase }: LiveState) =>
   phase.name === 'active' && !phase.isConnected;
 

@@ -2,6 +2,7 @@ import type { TouchableProps } from '@quintet/design';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/ServicesContext';
+import { tapTalk } from './tapTalk';
 import { useLiveSession, useLiveState } from './useLiveState';
 
 /** A thumb drifts during a long hold. */
@@ -49,10 +50,7 @@ export function useTalkPress(): TouchableProps {
     },
     onPress() {
       // A screen reader's activation arrives without `onPressIn` and `onPressOut`.
-      if (!hasPressedIn.current) {
-        session.pressTalk();
-        session.releaseTalk();
-      }
+      if (!hasPressedIn.current) tapTalk(session);
       hasPressedIn.current = false;
     },
   };
