@@ -5,39 +5,28 @@ import (
 	"errors"
 	"os"
 
-	"quintet/server/internal/postgres"
+	"github.com/jackc/pgx/v5/pgxpool"
+
 	"quintet/server/internal/storage"
 	"quintet/server/test/testdb"
 )
 
-const standaloneConnectionCount = 10
-
 // Run calls use with a Server outside a test, and then removes the server's database and files.
-func Run(ctx context.Context, options Options, use func(*Server)) (err error) {
-	databaseURL, dropDatabase, err := testdb.Create(ctx)
-	if err != nil {
-		return err
-	}
-	defer func() { err = errors.Join(err, dropDatabase()) }()
-	if options.Pool, err = postgres.Connect(ctx, databaseURL, standaloneConnectionCount); err != nil {
-		return err
-	}
-	defer options.Pool.Close()
-	if err := postgres.Migrate(ctx, options.Pool); err != nil {
-		return err
-	}
+func Run(ctx context.Context, options Options, use func(*Server)) error {
 	directory, err := os.MkdirTemp("", "quintet-test-")
 	if err != nil {
 		return err
 	}
 	defer os.RemoveAll(directory)
-	options.StorageDirectory = storage.Directory(directory)
 
-	server, err := Start(options)
-	if err != nil {
-		return err
-	}
-	defer func() { err = errors.Join(err, server.Stop()) }()
-	use(server)
-	return nil
+	return testdb.Use(ctx, func(pool *pgxpool.Pool, _ string) (err error) {
+		options.Pool, options.StorageDirectory = pool, storage.Directory(directory)
+		server, err := Start(options)
+		if err != nil {
+			return err
+		}
+		defer func() { err = errors.Join(err, server.Stop()) }()
+		use(server)
+		return nil
+	})
 }
