@@ -34,7 +34,7 @@ type PanelModelOptions struct {
 
 // Timing holds the timeouts and delays of a PanelModel.
 type Timing struct {
-	// FirstTokenTimeout applies to a loaded model, and LoadTimeout to one that may have to be loaded.
+	// FirstTokenTimeout applies to a live prompt on a loaded model, and LoadTimeout to any other first token.
 	FirstTokenTimeout time.Duration
 	LoadTimeout       time.Duration
 	// StallTimeout is the longest gap between two tokens.
@@ -45,9 +45,10 @@ type Timing struct {
 	IdleTimeout time.Duration
 }
 
-// DefaultTiming suits a model on modest hardware. Ollama unloads a model after five idle minutes.
+// DefaultTiming gives up on a live turn within a minute, which is what a failure refunds.
+// Ollama unloads a model after five idle minutes.
 var DefaultTiming = Timing{
-	FirstTokenTimeout: 20 * time.Second,
+	FirstTokenTimeout: 15 * time.Second,
 	LoadTimeout:       2 * time.Minute,
 	StallTimeout:      10 * time.Second,
 	RetryDelay:        300 * time.Millisecond,
@@ -81,10 +82,9 @@ func (m *PanelModel) GetContextTokens() int { return m.options.ContextTokens }
 
 // StreamCompletion implements panel.PanelModel. It retries a temporary failure only before the first delta.
 func (m *PanelModel) StreamCompletion(ctx context.Context, prompt panel.Prompt, onDelta func(string) error) error {
-	request := m.newRequest(prompt)
 	for attempt := 1; ; attempt++ {
 		hasDelta := false
-		err := m.streamOnce(ctx, request, func(delta string) error {
+		err := m.streamOnce(ctx, prompt, func(delta string) error {
 			hasDelta = true
 			return onDelta(delta)
 		})

@@ -18,8 +18,21 @@ func TestAColdModelGetsLongerThanTheFirstTokenTimeout(t *testing.T) {
 	options.Timing.FirstTokenTimeout = shortTimeout
 	server, model := startModel(t, provider.Options{FirstTokenDelay: 3 * shortTimeout}, options)
 
-	require.NoError(t, model.WaitUntilReady(t.Context()))
+	_, err := panel.CollectReply(t.Context(), model, question)
+
+	require.NoError(t, err)
 	require.Len(t, server.GetChatRequests(), 1)
+}
+
+func TestAJobGetsLongerThanTheFirstTokenTimeout(t *testing.T) {
+	options := newModelOptions()
+	options.Timing.FirstTokenTimeout = shortTimeout
+	_, model := startModel(t, provider.Options{FirstTokenDelay: 3 * shortTimeout}, options)
+	require.NoError(t, model.WaitUntilReady(t.Context()))
+
+	_, err := panel.CollectReply(t.Context(), model, panel.Prompt{User: "Sum it up."})
+
+	require.NoError(t, err)
 }
 
 func TestWarmingContinuesWhileTheServerSaysThatItIsLoading(t *testing.T) {

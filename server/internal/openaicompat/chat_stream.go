@@ -35,9 +35,9 @@ type chatChunk struct {
 }
 
 // streamOnce makes one request. It returns the server's failures as *chatError.
-func (m *PanelModel) streamOnce(ctx context.Context, request openai.ChatCompletionRequest, onDelta func(string) error) error {
+func (m *PanelModel) streamOnce(ctx context.Context, prompt panel.Prompt, onDelta func(string) error) error {
 	timeout := m.options.Timing.LoadTimeout
-	if m.isLoaded() {
+	if prompt.IsLive && m.isLoaded() {
 		timeout = m.options.Timing.FirstTokenTimeout
 	}
 	requestCtx, cancel := context.WithCancelCause(ctx)
@@ -54,7 +54,7 @@ func (m *PanelModel) streamOnce(ctx context.Context, request openai.ChatCompleti
 		return newChatError(err, m.endpoint.APIKey)
 	}
 
-	stream, err := m.client.CreateChatCompletionStream(requestCtx, request)
+	stream, err := m.client.CreateChatCompletionStream(requestCtx, m.newRequest(prompt))
 	if err != nil {
 		return fail(err)
 	}

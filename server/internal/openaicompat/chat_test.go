@@ -22,7 +22,7 @@ const (
 	longTimeout  = time.Minute
 )
 
-var question = panel.Prompt{System: "Be brief.", User: "Why?", MaxTokens: 200}
+var question = panel.Prompt{System: "Be brief.", User: "Why?", MaxTokens: 200, IsLive: true}
 
 func newModelOptions() openaicompat.PanelModelOptions {
 	return openaicompat.PanelModelOptions{Timing: openaicompat.Timing{

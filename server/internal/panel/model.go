@@ -38,4 +38,6 @@ type Prompt struct {
 	Images      []attachment.Image
 	MaxTokens   int
 	Temperature float32
+	// IsLive is set if a user is waiting for the reply. Other prompts may queue for longer.
+	IsLive bool
 }

@@ -81,7 +81,10 @@ func buildTurnPrompt(
 }
 
 func newTurnPrompt(task TurnTask, images []attachment.Image) Prompt {
-	return Prompt{Task: task, System: panelSystemMessage, User: renderTask(task), Images: images, Temperature: turnTemperature}
+	return Prompt{
+		Task: task, System: panelSystemMessage, User: renderTask(task), Images: images,
+		Temperature: turnTemperature, IsLive: true,
+	}
 }
 
 func newScribePrompt(task Task) Prompt {

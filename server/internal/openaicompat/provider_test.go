@@ -13,8 +13,10 @@ import (
 
 	"quintet/server/internal/attachment"
 	"quintet/server/internal/huddle"
+	"quintet/server/internal/openaicompat"
 	"quintet/server/internal/panel"
 	"quintet/server/internal/panel/evaluation"
+	"quintet/server/internal/speech"
 	"quintet/server/test/provider"
 )
 
@@ -132,4 +134,15 @@ func TestARefusedImageIsLeftOutAndTheAdvisorIsToldSo(t *testing.T) {
 	retry := f.server.GetChatRequests()[1]
 	require.Empty(t, retry.ImageURLs)
 	require.Contains(t, retry.User, "Say that you cannot see it")
+}
+
+func TestAnMP4ChunkIsTranscribedByAServerThatTrustsTheExtension(t *testing.T) {
+	_, baseURL := provider.Start(t, provider.Options{})
+	audio, err := speech.DetectAudio([]byte("\x00\x00\x00\x18ftypmp42\x00\x00\x00\x00mp42isom"))
+	require.NoError(t, err)
+
+	text, err := openaicompat.NewTranscriber(openaicompat.Endpoint{BaseURL: baseURL}).Transcribe(t.Context(), audio)
+
+	require.NoError(t, err)
+	require.Contains(t, text, provider.DefaultTranscript)
 }
