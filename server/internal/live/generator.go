@@ -68,18 +68,24 @@ func (g *roundGenerator) generateRound(ctx context.Context, isRetry bool) (err e
 		return err
 	}
 	request := panel.TurnRequest{HuddleID: g.loop.ref.ID, RoundSeed: round.Seed, RoundTurnCount: round.TurnCount}
-	for ; ; request.RoundTurnCount++ {
-		writer := &turnWriter{generator: g, startedAt: time.Now()}
-		if err := service.panel.GenerateTurn(ctx, request, writer); err != nil {
-			return err
-		}
-		if len(writer.turn.Segments) == 0 {
-			return errors.New("the panel returned a turn without segments")
-		}
-		if isOpen, err := g.completeTurn(ctx); err != nil || !isOpen {
+	for ; !service.isDraining.Load(); request.RoundTurnCount++ {
+		if isOpen, err := g.generateTurn(ctx, request); err != nil || !isOpen {
 			return err
 		}
 	}
+	return nil
+}
+
+func (g *roundGenerator) generateTurn(ctx context.Context, request panel.TurnRequest) (isRoundOpen bool, err error) {
+	writer := &turnWriter{generator: g, startedAt: time.Now()}
+	defer writer.close()
+	if err := g.loop.service.panel.GenerateTurn(ctx, request, writer); err != nil {
+		return false, err
+	}
+	if !writer.isStreaming {
+		return false, errors.New("the panel returned a turn without segments")
+	}
+	return g.completeTurn(ctx)
 }
 
 func (g *roundGenerator) completeTurn(ctx context.Context) (isRoundOpen bool, err error) {

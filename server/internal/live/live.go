@@ -8,6 +8,7 @@ import (
 	"context"
 	"log/slog"
 	"sync"
+	"sync/atomic"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -43,6 +44,10 @@ type Service struct {
 	logger *slog.Logger
 	panel  Panel
 	pool   *pgxpool.Pool
+
+	isDraining atomic.Bool
+	// streamingTurnCount counts the advisor turns that have a segment and are not complete.
+	streamingTurnCount atomic.Int64
 
 	loopsMutex sync.Mutex
 	// loops holds this instance's loops by huddle id.

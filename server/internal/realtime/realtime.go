@@ -99,9 +99,15 @@ func (s *Server) ServeHTTP(w http.ResponseWriter, r *http.Request) {
 }
 
 // Run forwards the events of all instances to this instance's sockets until ctx is cancelled.
-// It then closes the sockets and waits for their loops.
+// It then lets the advisors who are speaking finish, closes the sockets and waits for their loops.
 func (s *Server) Run(ctx context.Context) error {
-	notify.Listen(ctx, s.Pool.Config().ConnConfig, s.Logger, s)
+	listenerCtx, stopListener := context.WithCancel(context.WithoutCancel(ctx))
+	defer stopListener()
+	context.AfterFunc(ctx, func() {
+		s.Live.Drain(listenerCtx)
+		stopListener()
+	})
+	notify.Listen(listenerCtx, s.Pool.Config().ConnConfig, s.Logger, s)
 	s.io.Close(nil)
 	s.workers.Wait()
 	return nil
