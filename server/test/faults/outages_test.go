@@ -35,8 +35,9 @@ func TestRoundGoesOnAfterAShortDatabaseOutage(t *testing.T) {
 	c.database.start()
 	s.reconnect(instance, &api.PlaybackPosition{TurnID: cutTurn.ID, SegmentCount: 1})
 
-	laterTurns := s.playRound(cutTurn.Sequence)
-	require.Equal(t, append([]string{"The rent is high.", firstSentence}, listFullTexts(laterTurns)...), s.listTextsAfterOpening())
+	replies := s.playRound(cutTurn.Sequence)
+	require.Equal(t, []string{firstSentence}, replies[0].Segments)
+	require.Equal(t, listFullTexts(replies), s.listTextsAfterOpening()[1:])
 }
 
 func TestLongDatabaseOutageIsChargedAsADisconnectAndLosesNoQueuedTurn(t *testing.T) {

@@ -99,7 +99,8 @@ func NewPlaybackEvent(h api.Huddle, turn api.Turn, segmentCount int) api.Playbac
 	}
 }
 
-// WaitForRound waits until a round with turns after afterSequence is complete, and returns those turns.
+// WaitForRound waits until a round that ends after afterSequence is complete, and returns those of its
+// advisor turns that the device has received.
 func (d *Device) WaitForRound(afterSequence int) []api.Turn {
 	d.t.Helper()
 	last := WaitFor(d, "turn", func(turn api.Turn) bool {
