@@ -50,12 +50,6 @@ export function WhiteboardScreen({ navigation, route }: ScreenProps<'Whiteboard'
       trailing={
         <View style={styles.actions}>
           <IconButton
-            icon="trash-can-outline"
-            label={t('attachments.whiteboard.clear')}
-            isDisabled={!strokes?.length || share.isPending}
-            onPress={() => changeDrawing({ type: 'edit', edit: 'clear' })}
-          />
-          <IconButton
             icon="undo"
             label={t('attachments.whiteboard.undo')}
             isDisabled={!canUndo || share.isPending}
@@ -93,7 +87,17 @@ export function WhiteboardScreen({ navigation, route }: ScreenProps<'Whiteboard'
       maxWidth={MAX_WIDTH}
       contentStyle={styles.content}
     >
-      {session && <HuddleStatus session={session} />}
+      <View style={styles.statusRow}>
+        {session && <HuddleStatus session={session} />}
+        <Button
+          label={t('attachments.whiteboard.clear')}
+          variant="text"
+          isCompact
+          isDisabled={!strokes?.length || share.isPending}
+          onPress={() => changeDrawing({ type: 'edit', edit: 'clear' })}
+          style={styles.clearButton}
+        />
+      </View>
       {!hasVision && (
         <Banner icon="eye-off-outline" message={t('attachments.whiteboard.noVision')} />
       )}
@@ -114,6 +118,8 @@ export function WhiteboardScreen({ navigation, route }: ScreenProps<'Whiteboard'
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row' },
+  statusRow: { flexDirection: 'row', justifyContent: 'flex-end', marginVertical: -space.xs },
+  clearButton: { marginRight: -space.md },
   content: { gap: space.sm, paddingHorizontal: layout.gutter },
   footer: { gap: space.md },
   inlineFooter: { flexDirection: 'row', justifyContent: 'space-between' },

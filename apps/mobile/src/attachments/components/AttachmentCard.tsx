@@ -1,5 +1,13 @@
 import type { Attachment } from '@quintet/contracts';
-import { Card, Icon, space, Text, useIsLargeText, useTheme } from '@quintet/design';
+import {
+  Card,
+  Icon,
+  space,
+  Text,
+  useIsLargeText,
+  useTheme,
+  whiteboardColors,
+} from '@quintet/design';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -13,10 +21,20 @@ const COVER_HEIGHT = 150;
 function Cover({ attachment }: { attachment: Attachment }) {
   const { colors } = useTheme();
   const preview = useAttachmentPreview(attachment, 1, 'thumbnail');
+  const { kind } = attachment;
+  const isLineArt = kind === 'whiteboard' || kind === 'diagram';
+  const backgroundColor = isLineArt && preview.data ? whiteboardColors.paper : colors.surfaceRaised;
   return (
-    <View aria-hidden style={[styles.cover, { backgroundColor: colors.surfaceRaised }]}>
+    <View
+      aria-hidden
+      style={[styles.cover, kind !== 'image' && styles.margin, { backgroundColor }]}
+    >
       {preview.data ? (
-        <Image source={{ uri: preview.data }} resizeMode="contain" style={styles.coverImage} />
+        <Image
+          source={{ uri: preview.data }}
+          resizeMode={kind === 'image' ? 'cover' : 'contain'}
+          style={styles.coverImage}
+        />
       ) : (
         <Icon name="image-outline" color="textMuted" size={32} />
       )}
@@ -71,6 +89,7 @@ export function AttachmentCard({ attachment, hasCover, style }: AttachmentCardPr
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
   cover: { height: COVER_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  margin: { padding: space.sm },
   coverImage: { width: '100%', height: '100%' },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
   texts: { flex: 1 },

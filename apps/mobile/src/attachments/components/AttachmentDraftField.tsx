@@ -6,8 +6,7 @@ import type { AttachmentDraft } from '../hooks/useAttachmentDraft';
 import type { Upload } from '../uploadQueue';
 import { AttachSheet } from './AttachSheet';
 import { LocalFileTile } from './FileTile';
-import { LimitBanner } from './LimitBanner';
-import { UploadRow } from './UploadRow';
+import { UploadList } from './UploadList';
 
 function needsRow({ status }: Upload): boolean {
   return status === 'uploading' || status === 'failed';
@@ -45,10 +44,7 @@ export function AttachmentDraftField({ draft }: { draft: AttachmentDraft }) {
           onPress={draft.open}
         />
       </View>
-      <LimitBanner selection={draft} />
-      {draft.uploads.filter(needsRow).map(upload => (
-        <UploadRow key={upload.id} upload={upload} onRetry={draft.retry} onRemove={draft.remove} />
-      ))}
+      <UploadList attach={{ ...draft, uploads: draft.uploads.filter(needsRow) }} />
       <AttachSheet attach={draft} />
     </View>
   );

@@ -1,4 +1,13 @@
-import { Card, Icon, radius, Skeleton, SkeletonGroup, space, Text } from '@quintet/design';
+import {
+  Card,
+  Icon,
+  radius,
+  Skeleton,
+  SkeletonGroup,
+  space,
+  Text,
+  useIsLargeText,
+} from '@quintet/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAttachment } from '../hooks/useAttachment';
@@ -13,18 +22,19 @@ interface TurnAttachmentProps {
 export function TurnAttachment({ huddleId, attachmentId }: TurnAttachmentProps) {
   const { t } = useTranslation();
   const state = useAttachment(huddleId, attachmentId);
+  const entryStyle = [styles.entry, useIsLargeText() && styles.fullWidth];
 
   if (state.status === 'found')
-    return <AttachmentCard attachment={state.attachment} hasCover style={styles.entry} />;
+    return <AttachmentCard attachment={state.attachment} hasCover style={entryStyle} />;
   if (state.status === 'loading') {
     return (
-      <SkeletonGroup label={t('common.loading')} style={styles.entry}>
+      <SkeletonGroup label={t('common.loading')} style={entryStyle}>
         <Skeleton height={70} borderRadius={radius.md} />
       </SkeletonGroup>
     );
   }
   return (
-    <Card style={[styles.entry, styles.missing]}>
+    <Card style={[entryStyle, styles.missing]}>
       <Icon name="paperclip" color="textMuted" size={18} />
       <Text variant="meta" color="textMuted" style={styles.message}>
         {t(`attachments.${state.status}`)}
@@ -35,6 +45,7 @@ export function TurnAttachment({ huddleId, attachmentId }: TurnAttachmentProps) 
 
 const styles = StyleSheet.create({
   entry: { alignSelf: 'flex-end', width: 264, maxWidth: '100%' },
+  fullWidth: { width: '100%' },
   missing: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.md },
   message: { flex: 1 },
 });

@@ -1,25 +1,22 @@
-import { space } from '@quintet/design';
-import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Banner, space } from '@quintet/design';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { Attach } from '../hooks/useAttach';
-import { LimitBanner } from './LimitBanner';
 import { UploadRow } from './UploadRow';
 
-interface UploadListProps {
-  attach: Attach;
-  style?: StyleProp<ViewStyle>;
-}
-
-/** The files that are on their way or have failed. It scrolls, so the transcript stays in view. */
-export function UploadList({ attach, style }: UploadListProps) {
+/** The files that are on their way or have failed. */
+export function UploadList({ attach }: { attach: Attach }) {
+  const { t } = useTranslation();
   if (attach.uploads.length === 0 && !attach.isLimitExceeded) return null;
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-      style={[styles.list, style]}
-      contentContainerStyle={styles.content}
-    >
-      <LimitBanner selection={attach} />
+    <View style={styles.list}>
+      {attach.isLimitExceeded && (
+        <Banner
+          tone="danger"
+          message={t('errors.attachment_limit')}
+          action={{ label: t('attachments.dismiss'), onPress: attach.dismissLimit }}
+        />
+      )}
       {attach.uploads.map(upload => (
         <UploadRow
           key={upload.id}
@@ -28,11 +25,10 @@ export function UploadList({ attach, style }: UploadListProps) {
           onRemove={attach.remove}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, maxHeight: 196 },
-  content: { gap: space.sm },
+  list: { gap: space.sm },
 });

@@ -1,41 +1,29 @@
-import { Card, IconButton, ProgressBar, space, Text, useIsLargeText } from '@quintet/design';
+import { Card, IconButton, ProgressBar, space, Text } from '@quintet/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { FailureCode } from '../../api/apiError';
 import { isRefused, type Upload } from '../uploadQueue';
 import { LocalFileTile } from './FileTile';
 
-function UploadStatus({ upload }: { upload: Upload }) {
+function UploadFailure({ code }: { code: FailureCode }) {
   const { t } = useTranslation();
-  const { failureCode, progress } = upload;
-
-  if (failureCode) {
-    return (
-      <View role="alert" aria-live="polite">
-        <Text variant="meta" color="danger">
-          {t(`errors.${failureCode}`)}
-        </Text>
-        {failureCode === 'unsupported_file_type' && (
-          <Text variant="meta" color="textSecondary">
-            {t('attachments.unsupportedHint')}
-          </Text>
-        )}
-      </View>
-    );
-  }
-  const activity = progress < 1 ? 'uploading' : 'processing';
   return (
-    <View style={styles.progress}>
-      <Text variant="meta" color="textMuted" isTabular>
-        {t(`attachments.${upload.status === 'waiting' ? 'waiting' : activity}`, {
-          percent: Math.floor(100 * progress),
-        })}
+    <View role="alert" aria-live="polite">
+      <Text variant="meta" color="danger">
+        {t(`errors.${code}`)}
       </Text>
-      <ProgressBar
-        label={t('attachments.progressLabel', { name: upload.file.name })}
-        progress={progress}
-      />
+      {code === 'unsupported_file_type' && (
+        <Text variant="meta" color="textSecondary">
+          {t('attachments.unsupportedHint')}
+        </Text>
+      )}
     </View>
   );
+}
+
+function getActivity({ status, progress }: Upload) {
+  if (status === 'waiting') return 'waiting';
+  return progress < 1 ? 'uploading' : 'processing';
 }
 
 interface UploadRowProps {
@@ -46,42 +34,52 @@ interface UploadRowProps {
 
 export function UploadRow({ upload, onRetry, onRemove }: UploadRowProps) {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
-  const { name } = upload.file;
-  const hasFailed = upload.status === 'failed';
+  const { failureCode, file, progress } = upload;
+  const { name } = file;
 
   return (
-    <Card style={styles.row}>
-      {!isLargeText && <LocalFileTile file={upload.file} />}
-      <View style={styles.texts}>
-        <Text variant="smallStrong" numberOfLines={1} ellipsizeMode="middle">
-          {name}
-        </Text>
-        <UploadStatus upload={upload} />
-      </View>
-      <View style={styles.actions}>
-        {hasFailed && !isRefused(upload) && (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <LocalFileTile file={file} size={36} />
+        <View style={styles.texts}>
+          <Text variant="smallStrong" numberOfLines={1} ellipsizeMode="middle">
+            {name}
+          </Text>
+          {!failureCode && (
+            <Text variant="meta" color="textMuted" isTabular>
+              {t(`attachments.${getActivity(upload)}`, { percent: Math.floor(100 * progress) })}
+            </Text>
+          )}
+        </View>
+        <View style={styles.actions}>
+          {failureCode && !isRefused(upload) && (
+            <IconButton
+              icon="refresh"
+              color="accent"
+              label={t('attachments.retryLabel', { name })}
+              onPress={() => onRetry(upload)}
+            />
+          )}
           <IconButton
-            icon="refresh"
-            color="accent"
-            label={t('attachments.retryLabel', { name })}
-            onPress={() => onRetry(upload)}
+            icon="close"
+            color="textSecondary"
+            label={t(failureCode ? 'attachments.removeLabel' : 'attachments.cancelLabel', { name })}
+            onPress={() => onRemove(upload)}
           />
-        )}
-        <IconButton
-          icon="close"
-          color="textSecondary"
-          label={t(hasFailed ? 'attachments.removeLabel' : 'attachments.cancelLabel', { name })}
-          onPress={() => onRemove(upload)}
-        />
+        </View>
       </View>
+      {failureCode ? (
+        <UploadFailure code={failureCode} />
+      ) : (
+        <ProgressBar label={t('attachments.progressLabel', { name })} progress={progress} />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  card: { gap: space.xs, padding: space.md, paddingTop: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   texts: { flex: 1 },
-  progress: { gap: space.xs },
   actions: { flexDirection: 'row', marginHorizontal: -space.sm },
 });

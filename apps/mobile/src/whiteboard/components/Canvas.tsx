@@ -10,12 +10,19 @@ import { StrokeLayer } from './StrokeLayer';
 
 const GRID_SPACING = 22;
 
+/** Lies above the strokes, so that the eraser leaves it. Translucent dots vanish on ink. */
 function DotGrid({ size }: { size: Size }) {
   return (
     <Svg {...size} style={StyleSheet.absoluteFill}>
       <Defs>
         <Pattern id="dots" width={GRID_SPACING} height={GRID_SPACING} patternUnits="userSpaceOnUse">
-          <Circle cx={GRID_SPACING / 2} cy={GRID_SPACING / 2} r={1} fill={whiteboardColors.grid} />
+          <Circle
+            cx={GRID_SPACING / 2}
+            cy={GRID_SPACING / 2}
+            r={1}
+            fill={whiteboardColors.black}
+            fillOpacity={0.16}
+          />
         </Pattern>
       </Defs>
       <Rect {...size} fill="url(#dots)" />

@@ -15,7 +15,13 @@ export function HuddleStatus({ session }: { session: LiveSession }) {
   return (
     <View style={styles.status}>
       <Waveform color={speakerId ?? 'textMuted'} height={14} isAnimated={speakerId !== null} />
-      <Text variant="meta" color={speakerId ?? 'textMuted'} numberOfLines={1} style={styles.text}>
+      <Text
+        variant="meta"
+        color={speakerId ?? 'textMuted'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
+        style={styles.text}
+      >
         {speakerId
           ? t('attachments.whiteboard.speaking', { name: t(`advisors.${speakerId}.name`) })
           : t(isActive ? 'attachments.whiteboard.live' : 'attachments.whiteboard.paused')}
@@ -25,6 +31,6 @@ export function HuddleStatus({ session }: { session: LiveSession }) {
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  status: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   text: { flexShrink: 1 },
 });
