@@ -23,9 +23,7 @@ export function checkFirstLoad(webClient) {
     ...webClient.filter(file => page.source.includes(file.fileName)),
   ]);
   // The subsets that English text and the icons need.
-  const fontBytes = measureGzipBytes(
-    webClient.filter(file => /-(basic|icons)-/.test(file.fileName))
-  );
+  const fontBytes = measureGzipBytes(webClient.filter(file => file.fileName.includes('/subset-')));
   const summary = `${pageBytes} bytes of page, script and style, and ${fontBytes} of fonts (gzip)`;
   console.log(`     ${summary}`);
   return pageBytes + fontBytes > FIRST_LOAD_BUDGET_BYTES

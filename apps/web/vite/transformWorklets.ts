@@ -3,11 +3,14 @@ import type { Rolldown } from 'vite';
 
 const WORKLET_SOURCES = [
   /\/(apps\/mobile|packages\/design)\/(src|dev)\/.*\.tsx?$/,
-  /\/node_modules\/react-native-(reanimated|gesture-handler)\/.*\.js$/,
+  /\/node_modules\/react-native-gesture-handler\/.*\.js$/,
 ];
 const WORKLET_MARKERS = /['"]worklet['"]|react-native-(reanimated|gesture-handler|worklets)/;
 
-/** Without this Babel plugin, Reanimated cannot see which shared values an animation reads. */
+/**
+ * Without this Babel plugin, Reanimated cannot see which shared values an animation reads. In a
+ * browser only its callers need it, and its own code is 9 kB smaller without.
+ */
 export function transformWorklets(): Rolldown.Plugin & { enforce: 'pre' } {
   return {
     name: 'transform-worklets',
