@@ -172,7 +172,8 @@ test('the export keeps the user’s text as text', async ({ huddle, page }) => {
 test('a new title shows here and on Home', async ({ huddle, page }) => {
   await page.goto(`/app/huddles/${huddle.id}`);
   await chooseOption(page, 'Rename');
-  await page.getByRole('textbox', { name: 'Title' }).fill('Trial or free tier');
+  await expect(page.getByRole('textbox', { name: 'Title' })).toBeFocused();
+  await page.keyboard.type('Trial or free tier');
   await getButton(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Trial or free tier' })).toBeVisible();
 

@@ -34,7 +34,7 @@ test('Credits with a history', async ({ account, context, page }) => {
 test('Credits without packs', async ({ account: _account, page, server }) => {
   await server.setFaults([{ path: '^/credits', hang: true }]);
   await page.goto('/app/credits');
-  await captureWithText(page, '1 credit is 1 minute', 'credits-loading');
+  await captureWithText(page, 'each buys a minute', 'credits-loading');
 
   await server.setFaults([{ path: '^/credits', status: 500 }]);
   await page.reload();

@@ -85,6 +85,8 @@ export function CreditsScreen() {
           </View>
         }
         ListEmptyComponent={emptyHistory}
+        // Without purchases the list holds no control, and the keyboard must still scroll it.
+        tabIndex={0}
         contentContainerStyle={styles.list}
       />
       {isFocused && outcome?.name === 'credited' && (

@@ -2,7 +2,6 @@ import {
   Banner,
   Button,
   EmptyState,
-  IconButton,
   Screen,
   ScreenHeader,
   layout,
@@ -17,6 +16,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { getFailureCode } from '../api/apiError';
 import { useIsOnline } from '../api/useIsOnline';
 import { BalanceChip } from '../credits/components/BalanceChip';
+import { CarAudioButton } from '../huddles/components/CarAudioButton';
 import { FirstHuddlePrompt } from '../huddles/components/FirstHuddlePrompt';
 import { HuddleDialogs } from '../huddles/components/HuddleDialogs';
 import { HuddleListSkeleton } from '../huddles/components/HuddleListSkeleton';
@@ -42,20 +42,6 @@ export function HomeScreen() {
   const { dialog, setDialog, openDialog } = useHuddleDialog();
   const hasNoHuddles = query === '' && huddles?.length === 0 && !list.hasNextPage;
 
-  const shortcuts = (
-    <View style={styles.shortcuts}>
-      {!hasNoHuddles && (
-        <IconButton
-          icon="car-outline"
-          color="textSecondary"
-          label={t('huddles.carAudio')}
-          onPress={() => navigation.navigate('CarAudio')}
-        />
-      )}
-      <BalanceChip />
-    </View>
-  );
-
   function renderEmptyList() {
     if (hasNoHuddles) return <FirstHuddlePrompt />;
     if (!huddles || list.isPlaceholderData || query === '') {
@@ -79,7 +65,9 @@ export function HomeScreen() {
     <Screen
       isScrollable={false}
       hasTabBar={!isWide}
-      header={<ScreenHeader title={t('huddles.title')} trailing={!isLargeText && shortcuts} />}
+      header={
+        <ScreenHeader title={t('huddles.title')} trailing={!isLargeText && <BalanceChip />} />
+      }
       // The wide layout's sidebar and the empty state each have their own button.
       footer={
         !isWide &&
@@ -103,7 +91,11 @@ export function HomeScreen() {
         )}
         ListHeaderComponent={
           <View style={styles.listHeader}>
-            {isLargeText && shortcuts}
+            {isLargeText && (
+              <View style={styles.toolbar}>
+                <BalanceChip />
+              </View>
+            )}
             <OfflineBanner detail={t('huddles.offlineNotice')} />
             {isOnline && list.isRefetchError && (
               <Banner
@@ -112,7 +104,12 @@ export function HomeScreen() {
                 action={{ label: t('common.retry'), onPress: () => void list.refetch() }}
               />
             )}
-            {!hasNoHuddles && <SearchField text={searchText} onTextChange={setSearchText} />}
+            {!hasNoHuddles && (
+              <View style={styles.toolbar}>
+                <SearchField text={searchText} onTextChange={setSearchText} />
+                <CarAudioButton />
+              </View>
+            )}
           </View>
         }
         ListEmptyComponent={renderEmptyList()}
@@ -125,7 +122,7 @@ export function HomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  shortcuts: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   list: { flexGrow: 1, paddingHorizontal: layout.gutter, paddingBottom: space.md },
   listHeader: { gap: space.md, paddingTop: space.xs, paddingBottom: space.md },
   row: { paddingBottom: space.md },

@@ -11,6 +11,7 @@ import {
   radius,
   space,
 } from '@quintet/design';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getFailureCode } from '../api/apiError';
@@ -37,6 +38,7 @@ function LoadedDetail({ huddle, back, openDialog }: LoadedDetailProps) {
   const { resumeHuddle } = useOpenHuddle();
   const transcript = useTranscript(huddle.id);
   const huddleExport = useHuddleExport(huddle, transcript);
+  const [isHeadingHidden, setIsHeadingHidden] = useState(false);
 
   const actions = (
     <>
@@ -57,7 +59,13 @@ function LoadedDetail({ huddle, back, openDialog }: LoadedDetailProps) {
   return (
     <Screen
       isScrollable={false}
-      header={<ScreenHeader back={back} trailing={actions} />}
+      header={
+        <ScreenHeader
+          title={isHeadingHidden ? huddle.title : undefined}
+          back={back}
+          trailing={actions}
+        />
+      }
       footer={
         <>
           {huddleExport.isError && (
@@ -76,7 +84,11 @@ function LoadedDetail({ huddle, back, openDialog }: LoadedDetailProps) {
         </>
       }
     >
-      <HuddleSections huddle={huddle} transcript={transcript} />
+      <HuddleSections
+        huddle={huddle}
+        transcript={transcript}
+        onHeadingHiddenChange={setIsHeadingHidden}
+      />
     </Screen>
   );
 }

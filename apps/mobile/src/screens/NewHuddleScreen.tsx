@@ -8,6 +8,7 @@ import {
   TextField,
   space,
   useIsLargeText,
+  useIsWide,
 } from '@quintet/design';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,6 +30,7 @@ export function NewHuddleScreen({ navigation, route: { params } }: ScreenProps<'
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isLargeText = useIsLargeText();
+  const isWide = useIsWide();
   const balance = useUser().data?.creditBalance;
   const { draft, updateDraft } = useHuddleDraft(
     // The parameters can come from a link, so the goal may be any string.
@@ -97,6 +99,8 @@ export function NewHuddleScreen({ navigation, route: { params } }: ScreenProps<'
         value={draft.topic}
         error={visibleError && t(`huddles.form.${visibleError}`, limits.Topic)}
         counter={`${countCharacters(draft.topic)} / ${limits.Topic.maxLength}`}
+        // On a phone the keyboard would hide the goals and the panel.
+        autoFocus={isWide}
         multiline
         readOnly={start.isPending}
         onChangeText={topic => updateDraft({ topic })}

@@ -1,7 +1,7 @@
 import type { Huddle } from '@quintet/contracts';
 import { Text, space } from '@quintet/design';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useNow } from '../hooks/useNow';
 import { formatHuddleFacts } from '../huddleFacts';
 import { formatDay } from '../relativeTime';
@@ -11,11 +11,14 @@ import { StatusLine } from './StatusLine';
 /** A longer title would fill a phone's screen in the title style. */
 const LONG_TITLE_LENGTH = 60;
 
-export function HuddleHeading({ huddle }: { huddle: Huddle }) {
+export function HuddleHeading({
+  huddle,
+  onLayout,
+}: { huddle: Huddle } & Pick<ViewProps, 'onLayout'>) {
   const { t } = useTranslation();
   const now = useNow();
   return (
-    <View style={styles.heading}>
+    <View onLayout={onLayout} style={styles.heading}>
       <OfflineBanner detail={t('huddles.offlineNotice')} />
       <Text
         variant={huddle.title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}

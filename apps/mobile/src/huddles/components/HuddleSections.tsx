@@ -4,7 +4,6 @@ import {
   Button,
   SegmentedControl,
   layout,
-  radius,
   space,
   useIsLargeText,
   useTheme,
@@ -17,9 +16,11 @@ import type { TranscriptQuery } from '../../api/turns';
 import { AttachmentList } from '../../attachments/components/AttachmentList';
 import type { TranscriptRow } from '../../transcript/transcriptRows';
 import { TurnRow } from '../../transcript/TurnRow';
+import { useHeadingScroll } from '../hooks/useHeadingScroll';
 import { useTurnReplay } from '../hooks/useTurnReplay';
 import { selectVisibleRows, type TranscriptView } from '../transcriptView';
 import { HuddleHeading } from './HuddleHeading';
+import { LinkedTurnFrame } from './LinkedTurnFrame';
 import { PerspectivesSection } from './PerspectivesSection';
 import { SpeakerFilter } from './SpeakerFilter';
 import { TranscriptStatus } from './TranscriptStatus';
@@ -27,18 +28,21 @@ import { TranscriptStatus } from './TranscriptStatus';
 type Tab = 'perspectives' | 'transcript' | 'files';
 
 const EARLIER_ROW_STEP = 10;
+const SCROLL_INTERVAL_MS = 50;
 
 interface HuddleSectionsProps {
   huddle: Huddle;
   transcript: TranscriptQuery;
+  onHeadingHiddenChange: (isHidden: boolean) => void;
 }
 
 /** One list serves all three tabs, so that the heading scrolls away and the tabs keep their focus. */
-export function HuddleSections({ huddle, transcript }: HuddleSectionsProps) {
+export function HuddleSections({ huddle, transcript, onHeadingHiddenChange }: HuddleSectionsProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const list = useRef<SectionList<TranscriptRow>>(null);
+  const scroll = useHeadingScroll(onHeadingHiddenChange);
   const fileCount = useAttachments(huddle.id).data?.length;
   const hasEnded = huddle.status === 'ended' || huddle.summaryStatus !== 'none';
   const [tab, setTab] = useState<Tab>(hasEnded ? 'perspectives' : 'transcript');
@@ -53,7 +57,7 @@ export function HuddleSections({ huddle, transcript }: HuddleSectionsProps) {
   function showTab(nextTab: Tab, nextView: TranscriptView = { name: 'all' }) {
     setTab(nextTab);
     setView(nextView);
-    list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+    list.current?.getScrollResponder()?.scrollTo({ y: scroll.getContentStart(), animated: false });
   }
 
   const filesLabel = fileCount
@@ -83,36 +87,31 @@ export function HuddleSections({ huddle, transcript }: HuddleSectionsProps) {
     </View>
   );
 
-  const renderRow = ({ item, index }: { item: TranscriptRow; index: number }) => (
-    <>
-      {index === 0 && hasEarlierRows && view.name === 'linkedTurn' && (
-        <Button
-          label={t('detail.transcript.showEarlier')}
-          icon="arrow-up"
-          variant="text"
-          isCompact
-          onPress={() =>
-            setView({ ...view, earlierRowCount: view.earlierRowCount + EARLIER_ROW_STEP })
-          }
-        />
-      )}
-      <View
-        testID={item === linkedRow ? 'linked-turn' : undefined}
-        style={
-          item === linkedRow && [
-            styles.linkedRow,
-            { borderColor: colors.accent, backgroundColor: colors.surface },
-          ]
-        }
-      >
-        <TurnRow
-          {...item}
-          isReplaying={item.turn.id === replay.turnId}
-          onToggleReplay={replay.toggleReplay}
-        />
-      </View>
-    </>
-  );
+  function renderRow({ item, index }: { item: TranscriptRow; index: number }) {
+    const row = (
+      <TurnRow
+        {...item}
+        isReplaying={item.turn.id === replay.turnId}
+        onToggleReplay={replay.toggleReplay}
+      />
+    );
+    if (view.name !== 'linkedTurn') return row;
+    const earlierRowCount = view.earlierRowCount + EARLIER_ROW_STEP;
+    return (
+      <>
+        {index === 0 && hasEarlierRows && (
+          <Button
+            label={t('detail.transcript.showEarlier')}
+            icon="arrow-up"
+            variant="text"
+            isCompact
+            onPress={() => setView({ ...view, earlierRowCount })}
+          />
+        )}
+        {item === linkedRow ? <LinkedTurnFrame>{row}</LinkedTurnFrame> : row}
+      </>
+    );
+  }
 
   return (
     <SectionList
@@ -122,7 +121,9 @@ export function HuddleSections({ huddle, transcript }: HuddleSectionsProps) {
       renderItem={renderRow}
       renderSectionHeader={() => controls}
       stickySectionHeadersEnabled={!isLargeText}
-      ListHeaderComponent={<HuddleHeading huddle={huddle} />}
+      onScroll={scroll.onScroll}
+      scrollEventThrottle={SCROLL_INTERVAL_MS}
+      ListHeaderComponent={<HuddleHeading huddle={huddle} onLayout={scroll.onHeadingLayout} />}
       ListFooterComponent={
         <View style={styles.footer}>
           {tab === 'perspectives' && (
@@ -155,14 +156,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: layout.gutter,
     paddingTop: space.xs,
     paddingBottom: space.sm,
-  },
-  linkedRow: {
-    marginTop: space.sm,
-    marginHorizontal: -space.sm - 1,
-    paddingHorizontal: space.sm,
-    paddingBottom: space.lg,
-    borderWidth: 1,
-    borderRadius: radius.md,
   },
   footer: { gap: space.md, paddingTop: space.xs },
 });

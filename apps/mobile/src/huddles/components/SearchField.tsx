@@ -1,6 +1,7 @@
 import { limits } from '@quintet/contracts';
 import { IconButton, TextField } from '@quintet/design';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 interface SearchFieldProps {
   text: string;
@@ -21,6 +22,7 @@ export function SearchField({ text, onTextChange }: SearchFieldProps) {
       autoCorrect={false}
       returnKeyType="search"
       onChangeText={onTextChange}
+      containerStyle={styles.field}
       trailing={
         text !== '' && (
           <IconButton
@@ -34,3 +36,7 @@ export function SearchField({ text, onTextChange }: SearchFieldProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  field: { flex: 1 },
+});

@@ -9,11 +9,14 @@ const SEARCH_DELAY_MS = 200;
 export function useHuddleSearch(searchText: string) {
   const { clock } = useServices();
   const isOnline = useIsOnline();
-  const [query, setQuery] = useState('');
+  const typedQuery = searchText.trim();
+  const [delayedQuery, setDelayedQuery] = useState('');
   useEffect(
-    () => clock.schedule(() => setQuery(searchText.trim()), SEARCH_DELAY_MS),
-    [clock, searchText]
+    () => clock.schedule(() => setDelayedQuery(typedQuery), SEARCH_DELAY_MS),
+    [clock, typedQuery]
   );
+  // Only a query that needs a request waits for the typing to pause.
+  const query = isOnline && typedQuery !== '' ? delayedQuery : typedQuery;
 
   const list = useHuddleList(isOnline ? query : '');
   const huddles = isOnline

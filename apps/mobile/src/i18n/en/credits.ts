@@ -1,9 +1,10 @@
 export const credits = {
   title: 'Credits',
   balance: {
-    summary_zero: 'credits · 1 credit is 1 minute',
+    summary_zero: 'credits · each buys a minute',
     summary_one: 'credit · about {{time}}',
     summary_other: 'credits · about {{time}}',
+    loadFailed: 'Your balance didn’t load',
     neverExpire: 'Credits never expire',
   },
   time: {

@@ -1,7 +1,7 @@
 export const huddles = {
   title: 'Huddles',
   carAudio: 'Car Audio',
-  offlineNotice: 'You can read what is saved on this device.',
+  offlineNotice: 'Showing what is saved on this device.',
   notCached: { title: 'Not saved on this device', message: 'It loads when you are back online.' },
   search: {
     label: 'Search huddles',
