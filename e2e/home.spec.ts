@@ -136,10 +136,12 @@ test.describe('with two huddles', () => {
     await expect(getButton(page, `${balance} credits`)).toBeVisible();
   });
 
-  test('Car Audio opens from Home', async ({ page }) => {
+  test('Car Audio opens from Home with the latest huddle', async ({ account, page }) => {
+    const [latestHuddle] = await listHuddles(account);
+
     await getButton(page, 'Car Audio').click();
 
-    await expect(page).toHaveURL(/\/car$/);
+    await expect(page).toHaveURL(`/app/car?huddleId=${latestHuddle.id}`);
   });
 
   test('offline after a reload, rows stay and Resume is disabled', async ({ page, server }) => {

@@ -11,7 +11,7 @@ export function joinFacts(facts: readonly (string | false | undefined)[]): strin
 export function formatHuddleFacts(huddle: Huddle, day: string): string {
   return joinFacts([
     day,
-    huddle.secondsUsed > 0 && formatDuration(huddle.secondsUsed),
+    formatDuration(huddle),
     huddle.chargedMinutes > 0 && i18n.t('common.creditCount', { count: huddle.chargedMinutes }),
     huddle.goal && i18n.t(`huddles.goals.${huddle.goal}.name`),
   ]);

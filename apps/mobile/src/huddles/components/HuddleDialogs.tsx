@@ -8,8 +8,9 @@ import {
   Sheet,
   TextField,
 } from '@quintet/design';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { getFailureCode } from '../../api/apiError';
 import { useDeleteHuddle, useRenameHuddle } from '../../api/huddles';
 import { useServices } from '../../services/ServicesContext';
@@ -54,6 +55,7 @@ function OptionsSheet({ huddle, onHidden }: DialogProps) {
 function RenameSheet({ huddle, onHidden }: DialogProps) {
   const { t } = useTranslation();
   const rename = useRenameHuddle(huddle.id);
+  const titleInput = useRef<TextInput>(null);
   const [title, setTitle] = useState(huddle.title);
   const [isCancelled, setIsCancelled] = useState(false);
   const lengthError = validateLength(title, limits.Title);
@@ -66,6 +68,7 @@ function RenameSheet({ huddle, onHidden }: DialogProps) {
     <Sheet
       isVisible={!isCancelled && !rename.isSuccess}
       title={t('huddles.rename.title')}
+      onShown={() => titleInput.current?.focus()}
       closeLabel={t('common.cancel')}
       onClose={() => setIsCancelled(true)}
       onHidden={() => onHidden(null)}
@@ -74,7 +77,7 @@ function RenameSheet({ huddle, onHidden }: DialogProps) {
         label={t('huddles.rename.label')}
         value={title}
         error={lengthError && t(`huddles.rename.${lengthError}`, limits.Title)}
-        autoFocus
+        ref={titleInput}
         selectTextOnFocus
         returnKeyType="done"
         onChangeText={setTitle}

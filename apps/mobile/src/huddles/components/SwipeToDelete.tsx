@@ -10,13 +10,15 @@ const THRESHOLD_PT = 72;
 interface SwipeToDeleteProps {
   /** The user released a swipe to the left past the threshold. The row then springs back. */
   onDelete: () => void;
+  /** A swipe lasts until the events of its release have been handled. */
+  onSwipingChange: (isSwiping: boolean) => void;
   children: ReactNode;
 }
 
-export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
+export function SwipeToDelete({ onDelete, onSwipingChange, children }: SwipeToDeleteProps) {
   const { t } = useTranslation();
   const { getTint } = useTheme();
-  const { haptics } = useServices();
+  const { clock, haptics } = useServices();
   const swipeable = useRef<SwipeableMethods>(null);
 
   return (
@@ -32,6 +34,8 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
           </Text>
         </View>
       )}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
+      onSwipeableWillClose={() => clock.schedule(() => onSwipingChange(false), 0)}
       onSwipeableWillOpen={() => {
         haptics?.tick();
         swipeable.current?.close();
@@ -44,7 +48,6 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
 }
 
 const styles = StyleSheet.create({
-  // A smaller radius than the card's would let the tint show at its corners.
   container: { borderRadius: radius.md },
   action: { alignItems: 'center', justifyContent: 'center', gap: space.xs, paddingHorizontal: 28 },
 });
