@@ -5,7 +5,6 @@ import {
   Skeleton,
   SkeletonGroup,
   Text,
-  layout,
   radius,
   space,
   useIsWide,
@@ -19,6 +18,7 @@ import { HistoryRow } from '../credits/components/HistoryRow';
 import { PurchaseConfirmation } from '../credits/components/PurchaseConfirmation';
 import { PurchaseSection } from '../credits/components/PurchaseSection';
 import { dismissPurchaseOutcome, usePurchaseOutcome } from '../credits/hooks/usePurchaseCommand';
+import { listStyles } from '../huddles/components/listStyles';
 import { OfflineBanner } from '../huddles/components/OfflineBanner';
 import { QueryFallback } from '../huddles/components/QueryFallback';
 import { useNow } from '../huddles/hooks/useNow';
@@ -62,6 +62,7 @@ export function CreditsScreen() {
   return (
     <Screen
       isScrollable={false}
+      contentStyle={listStyles.screenContent}
       hasTabBar={!isStacked && !isWide}
       header={<ScreenHeader title={t('credits.title')} back={isStacked ? back : undefined} />}
     >
@@ -87,7 +88,7 @@ export function CreditsScreen() {
         ListEmptyComponent={emptyHistory}
         // Without purchases the list holds no control, and the keyboard must still scroll it.
         tabIndex={0}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={listStyles.column}
       />
       {isFocused && outcome?.name === 'credited' && (
         <PurchaseConfirmation
@@ -104,6 +105,5 @@ export function CreditsScreen() {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: layout.gutter, paddingBottom: space.lg },
   listHeader: { gap: space.md, paddingVertical: space.xs },
 });

@@ -4,7 +4,6 @@ import {
   EmptyState,
   Screen,
   ScreenHeader,
-  layout,
   space,
   useIsLargeText,
   useIsWide,
@@ -21,6 +20,7 @@ import { FirstHuddlePrompt } from '../huddles/components/FirstHuddlePrompt';
 import { HuddleDialogs } from '../huddles/components/HuddleDialogs';
 import { HuddleListSkeleton } from '../huddles/components/HuddleListSkeleton';
 import { HuddleRow } from '../huddles/components/HuddleRow';
+import { listStyles } from '../huddles/components/listStyles';
 import { OfflineBanner } from '../huddles/components/OfflineBanner';
 import { QueryFallback } from '../huddles/components/QueryFallback';
 import { SearchField } from '../huddles/components/SearchField';
@@ -64,6 +64,7 @@ export function HomeScreen() {
   return (
     <Screen
       isScrollable={false}
+      contentStyle={listStyles.screenContent}
       hasTabBar={!isWide}
       header={
         <ScreenHeader title={t('huddles.title')} trailing={!isLargeText && <BalanceChip />} />
@@ -114,7 +115,7 @@ export function HomeScreen() {
         }
         ListEmptyComponent={renderEmptyList()}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
+        contentContainerStyle={listStyles.column}
       />
       <HuddleDialogs dialog={dialog} onDialogChange={setDialog} />
     </Screen>
@@ -123,7 +124,6 @@ export function HomeScreen() {
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  list: { flexGrow: 1, paddingHorizontal: layout.gutter, paddingBottom: space.md },
   listHeader: { gap: space.md, paddingTop: space.xs, paddingBottom: space.md },
   row: { paddingBottom: space.md },
 });

@@ -10,16 +10,18 @@ import {
   SkeletonGroup,
   radius,
   space,
+  useIsWide,
 } from '@quintet/design';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getFailureCode } from '../api/apiError';
 import { useHuddle } from '../api/huddles';
 import { useTranscript } from '../api/turns';
 import { useIsOnline } from '../api/useIsOnline';
 import { HuddleDialogs } from '../huddles/components/HuddleDialogs';
 import { HuddleSections } from '../huddles/components/HuddleSections';
+import { listStyles } from '../huddles/components/listStyles';
 import { QueryFallback } from '../huddles/components/QueryFallback';
 import { useHuddleDialog, type OpenHuddleDialog } from '../huddles/hooks/useHuddleDialog';
 import { useHuddleExport } from '../huddles/hooks/useHuddleExport';
@@ -35,11 +37,22 @@ interface LoadedDetailProps {
 function LoadedDetail({ huddle, back, openDialog }: LoadedDetailProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isWide = useIsWide();
   const { resumeHuddle } = useOpenHuddle();
   const transcript = useTranscript(huddle.id);
   const huddleExport = useHuddleExport(huddle, transcript);
   const [isHeadingHidden, setIsHeadingHidden] = useState(false);
 
+  const resumeButton = (
+    <Button
+      label={t(huddle.status === 'active' ? 'huddles.resumeHere' : 'huddles.resume')}
+      icon="play"
+      isCompact={isWide}
+      isDisabled={!isOnline}
+      onPress={() => resumeHuddle(huddle.id)}
+      style={isWide && styles.headerButton}
+    />
+  );
   const actions = (
     <>
       <IconButton
@@ -53,12 +66,14 @@ function LoadedDetail({ huddle, back, openDialog }: LoadedDetailProps) {
         label={t('detail.options')}
         onPress={() => openDialog(huddle, 'options')}
       />
+      {isWide && resumeButton}
     </>
   );
 
   return (
     <Screen
       isScrollable={false}
+      contentStyle={listStyles.screenContent}
       header={
         <ScreenHeader
           title={isHeadingHidden ? huddle.title : undefined}
@@ -66,24 +81,17 @@ function LoadedDetail({ huddle, back, openDialog }: LoadedDetailProps) {
           trailing={actions}
         />
       }
-      footer={
-        <>
-          {huddleExport.isError && (
-            <Banner
-              tone="danger"
-              message={t('detail.export.failed')}
-              action={{ label: t('common.close'), onPress: huddleExport.reset }}
-            />
-          )}
-          <Button
-            label={t(huddle.status === 'active' ? 'huddles.resumeHere' : 'huddles.resume')}
-            icon="play"
-            isDisabled={!isOnline}
-            onPress={() => resumeHuddle(huddle.id)}
-          />
-        </>
-      }
+      footer={!isWide && resumeButton}
     >
+      {huddleExport.isError && (
+        <View style={styles.notice}>
+          <Banner
+            tone="danger"
+            message={t('detail.export.failed')}
+            action={{ label: t('common.close'), onPress: huddleExport.reset }}
+          />
+        </View>
+      )}
       <HuddleSections
         huddle={huddle}
         transcript={transcript}
@@ -120,13 +128,12 @@ export function HuddleDetailScreen({ navigation, route }: ScreenProps<'HuddleDet
       {query.data && !isGone ? (
         <LoadedDetail key={query.data.id} huddle={query.data} back={back} openDialog={openDialog} />
       ) : (
-        <Screen header={<ScreenHeader back={back} />}>
+        <Screen header={<ScreenHeader title={t('detail.title')} back={back} />}>
           {/* Behind its own delete dialog the huddle is gone on purpose. */}
           {isGone && !dialog && (
             <EmptyState
               icon="trash-can-outline"
               color="textSecondary"
-              headingLevel={1}
               title={t('detail.notFoundTitle')}
               message={t('detail.notFoundMessage')}
               action={{ label: t('detail.notFoundAction'), onPress: showHome }}
@@ -136,7 +143,6 @@ export function HuddleDetailScreen({ navigation, route }: ScreenProps<'HuddleDet
             <QueryFallback
               query={query}
               errorTitle={t('detail.loadFailed')}
-              headingLevel={1}
               skeleton={<DetailSkeleton />}
             />
           )}
@@ -148,5 +154,7 @@ export function HuddleDetailScreen({ navigation, route }: ScreenProps<'HuddleDet
 }
 
 const styles = StyleSheet.create({
+  notice: { ...listStyles.column, flexGrow: 0, paddingBottom: space.sm },
+  headerButton: { marginHorizontal: space.sm },
   skeleton: { gap: space.md },
 });

@@ -21,6 +21,7 @@ import { useTurnReplay } from '../hooks/useTurnReplay';
 import { selectVisibleRows, type TranscriptView } from '../transcriptView';
 import { HuddleHeading } from './HuddleHeading';
 import { LinkedTurnFrame } from './LinkedTurnFrame';
+import { listStyles } from './listStyles';
 import { PerspectivesSection } from './PerspectivesSection';
 import { SpeakerFilter } from './SpeakerFilter';
 import { TranscriptStatus } from './TranscriptStatus';
@@ -143,13 +144,12 @@ export function HuddleSections({ huddle, transcript, onHeadingHiddenChange }: Hu
           {tab === 'files' && <AttachmentList huddleId={huddle.id} />}
         </View>
       }
-      contentContainerStyle={styles.list}
+      contentContainerStyle={listStyles.column}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: layout.gutter, paddingBottom: space.lg },
   controls: {
     gap: space.sm,
     marginHorizontal: -layout.gutter,

@@ -8,12 +8,11 @@ import { useIsOnline } from '../../api/useIsOnline';
 interface QueryFallbackProps {
   query: Pick<UseQueryResult, 'error' | 'isFetching'> & { refetch: () => Promise<unknown> };
   errorTitle: string;
-  headingLevel?: 1 | 2;
   skeleton: ReactNode;
 }
 
 /** Stands in for the data of `query` while it is offline, has failed or is loading. */
-export function QueryFallback({ query, errorTitle, headingLevel, skeleton }: QueryFallbackProps) {
+export function QueryFallback({ query, errorTitle, skeleton }: QueryFallbackProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   if (!isOnline) {
@@ -21,7 +20,6 @@ export function QueryFallback({ query, errorTitle, headingLevel, skeleton }: Que
       <EmptyState
         icon="cloud-off-outline"
         color="textSecondary"
-        headingLevel={headingLevel}
         title={t('huddles.notCached.title')}
         message={t('huddles.notCached.message')}
       />
@@ -30,7 +28,6 @@ export function QueryFallback({ query, errorTitle, headingLevel, skeleton }: Que
   if (!query.error) return skeleton;
   return (
     <ErrorState
-      headingLevel={headingLevel}
       title={errorTitle}
       message={t(`errors.${getFailureCode(query.error)}`)}
       retryLabel={t('common.retry')}

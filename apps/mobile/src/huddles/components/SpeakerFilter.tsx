@@ -29,6 +29,7 @@ export function SpeakerFilter({ speaker, onSpeakerChange }: SpeakerFilterProps) 
             label={t(`advisors.${advisorId}.name`)}
             color={advisorId === speaker ? advisorId : 'text'}
             leading={advisorId !== speaker && <AdvisorAvatar advisorId={advisorId} size={24} />}
+            style={styles.advisorChip}
           />
         ))}
       </View>
@@ -39,6 +40,7 @@ export function SpeakerFilter({ speaker, onSpeakerChange }: SpeakerFilterProps) 
 const styles = StyleSheet.create({
   // The chips scroll to the edges of the screen, with room for the focus ring.
   scroller: { marginHorizontal: -layout.gutter, marginVertical: -space.xs },
+  advisorChip: { paddingLeft: 10, paddingRight: space.md },
   chips: {
     flexDirection: 'row',
     gap: 6,

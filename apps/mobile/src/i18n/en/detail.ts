@@ -1,4 +1,5 @@
 export const detail = {
+  title: 'Huddle',
   options: 'More options',
   loadFailed: 'This huddle didn’t load',
   notFoundTitle: 'This huddle is gone',
