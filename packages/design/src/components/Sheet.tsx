@@ -1,5 +1,12 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,6 +37,8 @@ export function Sheet(props: SheetProps) {
   const { isVisible, title, isTitleHidden, closeLabel, onClose, onHidden, children } = props;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // In a browser, the modal does not notice that the window was resized.
+  const { width, height } = useWindowDimensions();
   const isWide = useIsWide();
   const isSliding = !useReducedMotion() && !isWide;
 
@@ -44,6 +53,7 @@ export function Sheet(props: SheetProps) {
       animationOut={isSliding ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={isSliding ? durationMs.slow : durationMs.fast}
       animationOutTiming={isSliding ? durationMs.normal : durationMs.fast}
+      {...(Platform.OS === 'web' && { deviceWidth: width, deviceHeight: height })}
       backdropOpacity={0.64}
       backdropTransitionOutTiming={durationMs.fast}
       // The default backdrop is an unnamed tab stop in a browser.

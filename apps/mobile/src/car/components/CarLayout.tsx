@@ -4,18 +4,20 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MAX_BAR_FONT_SCALE } from '../../live/components/barFontScale';
+import { CarNotice, type CarNoticeContent } from './CarNotice';
+import { CarSpeaker } from './CarSpeaker';
 
-interface CarLayoutProps {
+export interface CarLayoutProps {
   title?: string;
   meter?: ReactNode;
-  /** Draws what is happening, given the height that it has. */
-  renderDisplay: (height: number) => ReactNode;
+  /** Why the huddle is not running. Without it the display shows who has the floor. */
+  notice?: CarNoticeContent;
   /** The CarButtons. */
   children?: ReactNode;
 }
 
 /** The display stands above the controls in portrait, and beside them in landscape. */
-export function CarLayout({ title, meter, renderDisplay, children }: CarLayoutProps) {
+export function CarLayout({ title, meter, notice, children }: CarLayoutProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
@@ -44,7 +46,11 @@ export function CarLayout({ title, meter, renderDisplay, children }: CarLayoutPr
           onLayout={event => setDisplayHeight(event.nativeEvent.layout.height)}
           contentContainerStyle={styles.displayContent}
         >
-          {renderDisplay(displayHeight)}
+          {notice ? (
+            <CarNotice {...notice} height={displayHeight} />
+          ) : (
+            <CarSpeaker height={displayHeight} />
+          )}
         </ScrollView>
       </View>
       {children && (

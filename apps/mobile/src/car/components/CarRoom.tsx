@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../api/useIsOnline';
@@ -10,13 +9,11 @@ import { usePauseNotice, type PausedPhase } from '../../live/hooks/usePauseNotic
 import { useTalkKey } from '../../live/hooks/useTalkKey';
 import { CarButton } from './CarButton';
 import { CarControls } from './CarControls';
-import { CarLayout } from './CarLayout';
+import { CarLayout, type CarLayoutProps } from './CarLayout';
 import { CarLoadFailure } from './CarLoadFailure';
-import { CarMessage } from './CarMessage';
 import { CarMeter } from './CarMeter';
-import { CarSpeaker } from './CarSpeaker';
 
-function HuddleLayout(props: ComponentProps<typeof CarLayout>) {
+function HuddleLayout(props: CarLayoutProps) {
   const title = useLiveState(state => state.huddle?.title);
   return <CarLayout {...props} title={title} meter={title !== undefined && <CarMeter />} />;
 }
@@ -41,17 +38,7 @@ function PausedHuddle({ phase, endCommand }: { phase: PausedPhase; endCommand: E
   }
 
   return (
-    <HuddleLayout
-      renderDisplay={height => (
-        <CarMessage
-          height={height}
-          icon={icon}
-          color={color}
-          title={title}
-          message={getMessage()}
-        />
-      )}
-    >
+    <HuddleLayout notice={{ icon, color, title, message: getMessage() }}>
       {notice.needsCredits ? (
         <CarButton
           icon="timer-sand"
@@ -88,15 +75,12 @@ function EndedHuddle() {
 
   return (
     <HuddleLayout
-      renderDisplay={height => (
-        <CarMessage
-          height={height}
-          icon="check"
-          color="success"
-          title={t('live.status.ended')}
-          message={t('car.ended')}
-        />
-      )}
+      notice={{
+        icon: 'check',
+        color: 'success',
+        title: t('live.status.ended'),
+        message: t('car.ended'),
+      }}
     >
       <CarButton
         isPrimary
@@ -144,11 +128,7 @@ export function CarRoom() {
     );
   }
 
-  return (
-    <HuddleLayout renderDisplay={height => <CarSpeaker height={height} />}>
-      {renderControls()}
-    </HuddleLayout>
-  );
+  return <HuddleLayout>{renderControls()}</HuddleLayout>;
 }
 
 const styles = StyleSheet.create({

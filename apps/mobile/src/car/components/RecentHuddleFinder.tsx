@@ -6,7 +6,6 @@ import { useHuddleList } from '../../api/huddles';
 import { CarButton } from './CarButton';
 import { CarLayout } from './CarLayout';
 import { CarLoadFailure } from './CarLoadFailure';
-import { CarMessage } from './CarMessage';
 
 /** Calls `onFound` with the most recently active huddle, or shows why there is none. */
 export function RecentHuddleFinder({ onFound }: { onFound: (huddleId: string) => void }) {
@@ -30,25 +29,18 @@ export function RecentHuddleFinder({ onFound }: { onFound: (huddleId: string) =>
   }
   if (huddles?.length !== 0 || isFetching) {
     return (
-      <CarLayout
-        renderDisplay={height => (
-          <CarMessage height={height} icon="car-outline" title={t('car.finding')} />
-        )}
-      >
+      <CarLayout notice={{ icon: 'car-outline', title: t('car.finding') }}>
         <CarButton icon="play" label={t('common.loading')} isLoading disabled />
       </CarLayout>
     );
   }
   return (
     <CarLayout
-      renderDisplay={height => (
-        <CarMessage
-          height={height}
-          icon="car-outline"
-          title={t('car.noHuddle.title')}
-          message={t('car.noHuddle.message')}
-        />
-      )}
+      notice={{
+        icon: 'car-outline',
+        title: t('car.noHuddle.title'),
+        message: t('car.noHuddle.message'),
+      }}
     >
       <CarButton
         isPrimary

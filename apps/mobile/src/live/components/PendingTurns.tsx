@@ -3,13 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TurnMeta } from '../../transcript/TurnMeta';
 import { UserBubble } from '../../transcript/UserBubble';
+import { selectIsPanelBusy } from '../hooks/liveSelectors';
 import { useLiveState } from '../hooks/useLiveState';
-import type { Draft } from '../liveState';
+import type { Draft, LiveState } from '../liveState';
+
+/** Audio without text may be a cough or an echo, so it shows only while the user has the floor. */
+function selectVisibleDraft(state: LiveState): Draft | null {
+  const { draft } = state;
+  if (!draft) return null;
+  const isAwaitingText = draft.pendingAudioMs > 0 && !selectIsPanelBusy(state);
+  return draft.text || draft.isWaitingToSend || isAwaitingText ? draft : null;
+}
 
 function DraftBubble({ draft, onEdit }: { draft: Draft; onEdit: () => void }) {
   const { t } = useTranslation();
   const savedSeconds = Math.ceil(draft.pendingAudioMs / 1000);
 
+  if (!draft.text && !draft.isWaitingToSend) {
+    return (
+      <UserBubble isDraft style={styles.pendingTurn}>
+        <Waveform height={23} />
+      </UserBubble>
+    );
+  }
   return (
     <Touchable
       testID="draft"
@@ -19,7 +35,6 @@ function DraftBubble({ draft, onEdit }: { draft: Draft; onEdit: () => void }) {
     >
       <UserBubble isDraft style={styles.draft}>
         {draft.text ? <Text>{draft.text}</Text> : null}
-        {!draft.text && !draft.isWaitingToSend && <Waveform height={22} />}
         {draft.isWaitingToSend ? (
           <TurnMeta
             icon="cloud-upload-outline"
@@ -45,7 +60,7 @@ export interface PendingTurnsProps {
 export function PendingTurns({ isDraftHidden, onEditDraft }: PendingTurnsProps) {
   const { t } = useTranslation();
   const queuedTurns = useLiveState(state => state.queuedTurns);
-  const draft = useLiveState(state => state.draft);
+  const draft = useLiveState(selectVisibleDraft);
   // On a working connection a turn is queued for a moment only, and a note would flicker.
   const isDelayed = useLiveState(
     ({ phase, isConnectionSlow }) =>
@@ -55,7 +70,7 @@ export function PendingTurns({ isDraftHidden, onEditDraft }: PendingTurnsProps) 
   return (
     <View>
       {queuedTurns.map(turn => (
-        <UserBubble key={turn.id} style={styles.queuedTurn}>
+        <UserBubble key={turn.id} style={styles.pendingTurn}>
           <Text>{turn.text}</Text>
           {isDelayed && <TurnMeta icon="clock-outline" text={t('live.transcript.waitingToSend')} />}
         </UserBubble>
@@ -66,7 +81,7 @@ export function PendingTurns({ isDraftHidden, onEditDraft }: PendingTurnsProps) 
 }
 
 const styles = StyleSheet.create({
-  queuedTurn: { marginTop: space.lg },
+  pendingTurn: { marginTop: space.lg },
   draftButton: {
     alignSelf: 'flex-end',
     maxWidth: '86%',

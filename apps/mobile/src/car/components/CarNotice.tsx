@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 const MIN_HEIGHT_FOR_ICON = 230;
 
-interface CarMessageProps {
-  height: number;
+export interface CarNoticeContent {
   icon: IconName;
   color?: ColorName;
   title: string;
@@ -12,9 +11,15 @@ interface CarMessageProps {
 }
 
 /** Why the huddle is not running, in type that can be read at a glance. */
-export function CarMessage({ height, icon, color, title, message }: CarMessageProps) {
+export function CarNotice({
+  height,
+  icon,
+  color,
+  title,
+  message,
+}: CarNoticeContent & { height: number }) {
   return (
-    <View role="alert" style={styles.message}>
+    <View role="alert" style={styles.notice}>
       {height >= MIN_HEIGHT_FOR_ICON && <IconBadge name={icon} color={color} size={80} />}
       <Text variant="title" isCentered maxFontSizeMultiplier={1.1}>
         {title}
@@ -29,5 +34,5 @@ export function CarMessage({ height, icon, color, title, message }: CarMessagePr
 }
 
 const styles = StyleSheet.create({
-  message: { alignItems: 'center', alignSelf: 'stretch', gap: space.md },
+  notice: { alignItems: 'center', alignSelf: 'stretch', gap: space.md },
 });
