@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { Appearance } from 'react-native';
+import { Appearance, type ColorSchemeName } from 'react-native';
 import { mixColors } from './color';
 import { darkColors, lightColors, type ColorName, type Colors } from './tokens';
 
@@ -22,14 +22,23 @@ export const lightTheme: Theme = {
   getTint: name => mixColors(lightColors[name], lightColors.surface, 0.125),
 };
 
+const selectTheme = (colorScheme?: ColorSchemeName | null) =>
+  colorScheme === 'dark' ? darkTheme : lightTheme;
+
+// Read once, then updated by events only. Chromium drops the change event of a media query that a
+// render has read in between, which with useColorScheme leaves part of the screen in the old theme.
+let systemTheme = selectTheme(Appearance.getColorScheme());
+const listeners = new Set<() => void>();
+Appearance.addChangeListener(({ colorScheme }) => {
+  systemTheme = selectTheme(colorScheme);
+  for (const listener of listeners) listener();
+});
+
 function subscribe(listener: () => void) {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
 }
 
-const getSystemTheme = () => (Appearance.getColorScheme() === 'dark' ? darkTheme : lightTheme);
-
 export function useTheme(): Theme {
-  // react-native-web's useColorScheme resubscribes on every render, and so can miss a change.
-  return useSyncExternalStore(subscribe, getSystemTheme);
+  return useSyncExternalStore(subscribe, () => systemTheme);
 }
