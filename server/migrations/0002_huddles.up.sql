@@ -39,6 +39,8 @@ CREATE TABLE huddles (
     version             integer NOT NULL DEFAULT 1,
     -- The version that huddle_search_terms reflects.
     indexed_version     integer NOT NULL DEFAULT 0,
+    -- A column of its own, so that the planner has statistics on it.
+    is_indexed          boolean NOT NULL GENERATED ALWAYS AS (indexed_version = version) STORED,
     created_at          timestamptz NOT NULL,
     last_activity_at    timestamptz NOT NULL,
     deleted_at          timestamptz
@@ -46,7 +48,7 @@ CREATE TABLE huddles (
 CREATE INDEX huddles_user_id_activity ON huddles (user_id, last_activity_at DESC, id DESC);
 CREATE UNIQUE INDEX huddles_active ON huddles (user_id) WHERE status = 'active';
 CREATE INDEX huddles_never_started ON huddles (user_id) WHERE epoch = 0 AND deleted_at IS NULL;
-CREATE INDEX huddles_unindexed ON huddles (user_id) WHERE indexed_version <> version AND deleted_at IS NULL;
+CREATE INDEX huddles_unindexed ON huddles (user_id) WHERE NOT is_indexed AND deleted_at IS NULL;
 CREATE INDEX huddles_deleted ON huddles (deleted_at) WHERE deleted_at IS NOT NULL;
 
 CREATE TABLE rounds (
@@ -123,5 +125,5 @@ CREATE TABLE credit_ledger (
     CHECK (CASE reason WHEN 'usage' THEN delta < 0 ELSE delta > 0 END)
 );
 CREATE INDEX credit_ledger_user_id ON credit_ledger (user_id, sequence);
-CREATE INDEX credit_ledger_huddle_id ON credit_ledger (huddle_id, reason, sequence);
+CREATE INDEX credit_ledger_huddle_id ON credit_ledger (huddle_id, reason, user_id, sequence) INCLUDE (delta);
 CREATE INDEX credit_ledger_limited ON credit_ledger (user_id, created_at) WHERE is_limited;

@@ -57,9 +57,8 @@ func (s *Service) ListHistory(ctx context.Context, userID uuid.UUID, cursor stri
 				WHERE huddle_id = entry.huddle_id AND reason = entry.reason AND user_id = $1), delta) AS delta,
 			(SELECT title FROM huddles WHERE id = entry.huddle_id AND user_id = $1 AND deleted_at IS NULL) AS huddle_title
 		FROM credit_ledger AS entry
-		WHERE user_id = $1 AND sequence < $2 AND (huddle_id IS NULL OR sequence = (
-			SELECT max(sequence) FILTER (WHERE user_id = $1) FROM credit_ledger
-			WHERE huddle_id = entry.huddle_id AND reason = entry.reason AND sequence >= entry.sequence))
+		WHERE user_id = $1 AND sequence < $2 AND NOT EXISTS (SELECT FROM credit_ledger
+			WHERE huddle_id = entry.huddle_id AND reason = entry.reason AND user_id = $1 AND sequence > entry.sequence)
 		ORDER BY sequence DESC LIMIT $3`)
 }
 

@@ -24,7 +24,7 @@ type IndexJob struct{}
 // Kind implements queue.Job.
 func (IndexJob) Kind() string { return "index_huddles" }
 
-const selectUnindexed = `SELECT id, user_id FROM huddles WHERE indexed_version <> version AND deleted_at IS NULL`
+const selectUnindexed = `SELECT id, user_id FROM huddles WHERE NOT is_indexed AND deleted_at IS NULL`
 
 // IndexInactive runs IndexJob.
 func IndexInactive(ctx context.Context, db postgres.Querier) error {

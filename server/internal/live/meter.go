@@ -3,6 +3,7 @@ package live
 import (
 	"context"
 	"errors"
+	"sync"
 	"time"
 
 	"quintet/server/internal/huddle"
@@ -13,20 +14,25 @@ const (
 	meterTimeout  = 30 * time.Second
 )
 
-// RunMeter calls MeterHuddles once a second until ctx is cancelled. Every instance runs it, so that
-// the huddles of a crashed instance are paused without waiting for a leader election.
+// RunMeter does the work of MeterHuddles once a second until ctx is cancelled. Every instance runs
+// it, so that the huddles of a crashed instance are paused without waiting for a leader election.
 func (s *Service) RunMeter(ctx context.Context) error {
-	ticker := time.NewTicker(meterInterval)
-	defer ticker.Stop()
-	for {
-		select {
-		case <-ctx.Done():
-			return nil
-		case <-ticker.C:
-			if err := s.MeterHuddles(ctx); err != nil && ctx.Err() == nil {
-				s.logger.ErrorContext(ctx, "metering failed", "error", err)
-			}
+	// Heartbeats have their own goroutine: if they waited for a slow charge, other instances would
+	// take this one's huddles for disconnected.
+	var workers sync.WaitGroup
+	workers.Go(func() { s.repeatTask(ctx, s.saveHeartbeats) })
+	workers.Go(func() { s.repeatTask(ctx, s.meterDueHuddles) })
+	workers.Wait()
+	return nil
+}
+
+func (s *Service) repeatTask(ctx context.Context, task func(ctx context.Context) error) {
+	for sleep(ctx, meterInterval) {
+		taskCtx, cancel := context.WithTimeout(ctx, meterTimeout)
+		if err := task(taskCtx); err != nil && ctx.Err() == nil {
+			s.logger.ErrorContext(ctx, "metering failed", "error", err)
 		}
+		cancel()
 	}
 }
 
@@ -34,15 +40,14 @@ func (s *Service) RunMeter(ctx context.Context) error {
 // minute, and pauses those without heartbeat or time. Charges derive from timestamps, so calling it
 // late, twice or concurrently changes no amount.
 func (s *Service) MeterHuddles(ctx context.Context) error {
-	ctx, cancel := context.WithTimeout(ctx, meterTimeout)
-	defer cancel()
-	now := s.clock.Now()
-	if heartbeats := s.listHeartbeats(now); len(heartbeats) > 0 {
-		if err := huddle.SaveHeartbeats(ctx, s.pool, heartbeats); err != nil {
-			return err
-		}
+	if err := s.saveHeartbeats(ctx); err != nil {
+		return err
 	}
-	refs, err := huddle.ListDue(ctx, s.pool, now, HeartbeatTimeout)
+	return s.meterDueHuddles(ctx)
+}
+
+func (s *Service) meterDueHuddles(ctx context.Context) error {
+	refs, err := huddle.ListDue(ctx, s.pool, s.clock.Now(), HeartbeatTimeout)
 	if err != nil {
 		return err
 	}
@@ -51,8 +56,19 @@ func (s *Service) MeterHuddles(ctx context.Context) error {
 		if _, err := s.changeHuddle(ctx, ref, func(*change) error { return nil }); isFailure(err) {
 			failures = append(failures, err)
 		}
+		if ctx.Err() != nil {
+			break
+		}
 	}
 	return errors.Join(failures...)
+}
+
+func (s *Service) saveHeartbeats(ctx context.Context) error {
+	heartbeats := s.listHeartbeats(s.clock.Now())
+	if len(heartbeats) == 0 {
+		return nil
+	}
+	return huddle.SaveHeartbeats(ctx, s.pool, heartbeats)
 }
 
 func (s *Service) listHeartbeats(now time.Time) []huddle.Heartbeat {
