@@ -93,6 +93,8 @@ func (w turnWriter) writeReferral() string {
 	script := w.persona.referral
 	if w.task.Target != nil {
 		script = "I'm with {name} on that. " + script
+	} else if w.details["{quote}"] != "" {
+		script = "You said “{quote}”. " + script
 	}
 	return w.addQuestion(script, "Who could you take this to?")
 }

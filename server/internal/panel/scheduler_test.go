@@ -52,6 +52,7 @@ func simulateHuddle(t *rapid.T) []huddle.Turn {
 }
 
 func TestNoAdvisorSpeaksTwiceInARowAndAllSpeakInAnyTenTurns(t *testing.T) {
+	t.Parallel()
 	rapid.Check(t, func(t *rapid.T) {
 		var speakers []huddle.Speaker
 		for _, turn := range simulateHuddle(t) {
@@ -65,6 +66,7 @@ func TestNoAdvisorSpeaksTwiceInARowAndAllSpeakInAnyTenTurns(t *testing.T) {
 }
 
 func TestARoundHasTwoOrThreeAdvisorsWhoReplyToEachOther(t *testing.T) {
+	t.Parallel()
 	rapid.Check(t, func(t *rapid.T) {
 		var round []huddle.Turn
 		for _, turn := range simulateHuddle(t) {

@@ -29,7 +29,8 @@ func NewVoiceCheck(voiceSynth speech.VoiceSynth) Check {
 			startTime := time.Now()
 			data, err := voiceSynth.Synthesize(ctx, advisor.ID, sampleText)
 			if err != nil {
-				return "", fmt.Errorf("VOICE_SYNTH_VOICE_%s: %w", strings.ToUpper(string(advisor.ID)), explainFailure("VOICE_SYNTH", err))
+				return "", fmt.Errorf("%s's voice (VOICE_SYNTH_VOICE_%s): %w",
+					advisor.Name, strings.ToUpper(string(advisor.ID)), explainFailure("VOICE_SYNTH", err))
 			}
 			if audio, err = speech.DetectAudio(data); err != nil {
 				return "", fmt.Errorf("the response is not audio: %w", err)

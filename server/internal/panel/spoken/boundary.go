@@ -5,7 +5,6 @@ import (
 	"slices"
 	"strings"
 	"unicode"
-	"unicode/utf8"
 )
 
 type boundary int
@@ -43,18 +42,24 @@ func findBoundary(buffer []rune, next rune, isFirstSegment bool) boundary {
 		return sentenceBoundary
 	}
 
-	text := strings.TrimRight(string(buffer), closingMarks)
-	mark, markSize := utf8.DecodeLastRuneInString(text)
+	markIndex := len(buffer) - 1
+	for markIndex >= 0 && strings.ContainsRune(closingMarks, buffer[markIndex]) {
+		markIndex--
+	}
+	if markIndex < 0 {
+		return noBoundary
+	}
+	mark, beforeMark := buffer[markIndex], buffer[:markIndex]
 	startsText := !strings.ContainsRune(closingMarks+fullWidthMarks, next)
 	followsFullWidthMark := strings.ContainsRune(fullWidthMarks, mark) && startsText
 	switch {
 	case !isSpace && !followsFullWidthMark:
 		return noBoundary
-	case mark == '.' && isAbbreviation(text[:len(text)-markSize]):
+	case mark == '.' && isAbbreviation(string(beforeMark)):
 		return noBoundary
 	case unicode.Is(unicode.Sentence_Terminal, mark):
 		return sentenceBoundary
-	case isFirstSegment && strings.ContainsRune(clauseMarks, mark) && CountWords(text) >= minClauseWordCount:
+	case isFirstSegment && strings.ContainsRune(clauseMarks, mark) && CountWords(string(beforeMark)) >= minClauseWordCount:
 		return clauseBoundary
 	default:
 		return noBoundary
