@@ -11,7 +11,8 @@ jest.mock('@mhpdev/react-native-speech', () => {
   };
 });
 
-const announcer = createAnnouncer();
+const releaseSession = jest.fn();
+const announcer = createAnnouncer({ subscribe: () => releaseSession });
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -53,4 +54,13 @@ test('stop silences the engine and resolves the notice', async () => {
 
   await completion;
   expect(Speech.stop).toHaveBeenCalled();
+});
+
+test('the audio session is held until the notice ends', async () => {
+  void announcer.speak('Paused');
+  expect(releaseSession).not.toHaveBeenCalled();
+
+  await Speech.onFinish.emit({ id: 'utterance-1' });
+
+  expect(releaseSession).toHaveBeenCalledTimes(1);
 });

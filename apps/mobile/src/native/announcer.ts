@@ -1,11 +1,11 @@
 import Speech from '@mhpdev/react-native-speech';
 import { i18n } from '../i18n';
-import type { SpeechAnnouncer } from '../services';
+import type { AudioSession, SpeechAnnouncer } from '../services';
 
 // No event follows an utterance that a call or a missing speech engine cut off.
 const UTTERANCE_TIMEOUT_MS = 20_000;
 
-export function createAnnouncer(): SpeechAnnouncer {
+export function createAnnouncer(audioSession: AudioSession): SpeechAnnouncer {
   const pendingUtterances = new Set<() => void>();
 
   return {
@@ -18,11 +18,14 @@ export function createAnnouncer(): SpeechAnnouncer {
             if (event.id === (await utteranceId)) finish();
           })
         );
+        // Deactivating the session would cut the notice off on iOS.
+        const releaseSession = audioSession.subscribe(() => undefined);
         const timer = setTimeout(finish, UTTERANCE_TIMEOUT_MS);
         pendingUtterances.add(finish);
 
         function finish(): void {
           clearTimeout(timer);
+          releaseSession();
           for (const subscription of subscriptions) subscription.remove();
           pendingUtterances.delete(finish);
           resolve();

@@ -35,13 +35,26 @@ test('a sound without a subscriber does not take the output', () => {
   expect(NativeAudioSession.activate).not.toHaveBeenCalled();
 });
 
-test('the last subscriber to leave deactivates the session', () => {
+test('the last subscriber to leave deactivates the session', async () => {
   const session = createAudioSession();
   const unsubscribeFirst = session.subscribe(jest.fn());
   const unsubscribeSecond = session.subscribe(jest.fn());
 
   unsubscribeFirst();
+  await Promise.resolve();
   expect(NativeAudioSession.deactivate).not.toHaveBeenCalled();
   unsubscribeSecond();
+  await Promise.resolve();
   expect(NativeAudioSession.deactivate).toHaveBeenCalled();
+});
+
+test('a subscriber that follows in the same tick keeps the session active', async () => {
+  const session = createAudioSession();
+  const unsubscribe = session.subscribe(jest.fn());
+
+  unsubscribe();
+  session.subscribe(jest.fn());
+  await Promise.resolve();
+
+  expect(NativeAudioSession.deactivate).not.toHaveBeenCalled();
 });

@@ -17,6 +17,13 @@ export function createAudioSession(): PhoneAudioSession {
     for (const listener of listeners) listener(event);
   }
 
+  function deactivateIfUnused(): void {
+    if (listeners.size > 0 || !nativeSubscription) return;
+    nativeSubscription.remove();
+    nativeSubscription = null;
+    NativeAudioSession.deactivate();
+  }
+
   return {
     reportEvent,
     activate() {
@@ -29,10 +36,8 @@ export function createAudioSession(): PhoneAudioSession {
       );
       return () => {
         listeners.delete(listener);
-        if (listeners.size > 0 || !nativeSubscription) return;
-        nativeSubscription.remove();
-        nativeSubscription = null;
-        NativeAudioSession.deactivate();
+        // A pause and its spoken notice come in one tick, and the notice needs the session.
+        void Promise.resolve().then(deactivateIfUnused);
       };
     },
   };

@@ -22,7 +22,7 @@ export function createNativeServices(serverUrl: string | undefined): Services {
   return {
     serverUrl: serverUrl.replace(/\/+$/, ''),
     basePath: '',
-    announcer: createAnnouncer(),
+    announcer: createAnnouncer(audioSession),
     audioSession,
     billing: null,
     clock: systemClock,
