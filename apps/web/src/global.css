@@ -45,7 +45,6 @@ body {
 
 :focus-visible:not(input, textarea, [tabindex='-1']) {
   outline: 2px solid var(--accent);
-  outline-offset: 2px;
 }
 
 /* Holding the talk button must not select its label or open a callout. */
