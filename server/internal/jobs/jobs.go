@@ -42,7 +42,7 @@ type Handler[T queue.Job] struct {
 	MaxAttempts int
 	// RetryDelay is the time between attempts. If zero, attempt n is retried after n^4 seconds.
 	RetryDelay time.Duration
-	Run         func(ctx context.Context, job T) error
+	Run        func(ctx context.Context, job T) error
 	// OnFailure, if set, is called after the last attempt has failed.
 	OnFailure func(ctx context.Context, job T) error
 }
@@ -61,7 +61,7 @@ func NewRunner(pool *pgxpool.Pool, logger *slog.Logger) (*Runner, error) {
 		FetchCooldown:        fetchCooldown,
 		FetchPollInterval:    fetchPollInterval,
 		JobTimeout:           jobTimeout,
-		Logger:               logger,
+		Logger:               slog.New(warningHandler{logger.Handler()}),
 		RescueStuckJobsAfter: rescueDelay,
 		Workers:              workers,
 		Queues: map[string]river.QueueConfig{
@@ -74,6 +74,13 @@ func NewRunner(pool *pgxpool.Pool, logger *slog.Logger) (*Runner, error) {
 		return nil, fmt.Errorf("create job client: %w", err)
 	}
 	return &Runner{client: client, workers: workers, insertOptions: map[string]*river.InsertOpts{}}, nil
+}
+
+// warningHandler drops River's statistics, which it logs every few seconds at the info level.
+type warningHandler struct{ slog.Handler }
+
+func (h warningHandler) Enabled(ctx context.Context, level slog.Level) bool {
+	return level >= slog.LevelWarn && h.Handler.Enabled(ctx, level)
 }
 
 // Register sets the handler for jobs of type T.

@@ -25,14 +25,16 @@ func TestDetectAudioNamesTheContainerByItsContent(t *testing.T) {
 
 func TestCleanTranscriptionKeepsOnlySpokenWords(t *testing.T) {
 	for text, expected := range map[string]string{
-		" [BLANK_AUDIO]\n":                "",
-		"(wind blowing) ...":              "",
-		"♪ la la la ♪":                    "",
-		" Thank you.":                     "Thank you.",
-		"Well *coughs* maybe [MUSIC] not": "Well maybe not",
-		"Is 2 * 3 * 4 enough?":            "Is 2 * 3 * 4 enough?",
-		"价格合适吗？<|endoftext|>":             "价格合适吗？",
-		"a\x00b\xff":                      "a b",
+		" [BLANK_AUDIO]\n":       "",
+		"(wind blowing) ...":     "",
+		"♪ la la la ♪":           "",
+		" Thank you.":            "Thank you.",
+		"*coughs*":               "",
+		"My 401(k) is small":     "My 401(k) is small",
+		"Well maybe [MUSIC] not": "Well maybe not",
+		"Is 2 * 3 * 4 enough?":   "Is 2 * 3 * 4 enough?",
+		"价格合适吗？<|endoftext|>":    "价格合适吗？",
+		"a\x00b\xff":             "a b",
 	} {
 		assert.Equal(t, expected, cleanTranscription(text), text)
 	}

@@ -14,6 +14,8 @@ const (
 	RetryDelay = 2 * time.Second
 	// MaxRetryCount ends a RetryJob. The app still has the chunk, and its next upload starts over.
 	MaxRetryCount = 30
+	// MaxQueueTime also lets an upload start over, because the job of a killed instance is rescued much later.
+	MaxQueueTime = 2 * time.Minute
 	// ChunkLifetime is how long a repeated upload gets the stored text.
 	ChunkLifetime = time.Hour
 	retryTimeout  = time.Minute
@@ -34,13 +36,11 @@ func (ChunkExpiryJob) Kind() string { return "expire_chunks" }
 // queueRetry keeps the audio in the database, so that it commits with its job and disappears with its huddle.
 func (s *TranscriptionService) queueRetry(ctx context.Context, id ChunkID, data []byte) error {
 	return pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
-		result, err := tx.Exec(ctx, `INSERT INTO audio_chunks (huddle_id, utterance_id, chunk_index, audio, created_at)
-			VALUES ($1, $2, $3, $4, $5) ON CONFLICT DO NOTHING`, id.HuddleID, id.UtteranceID, id.Index, data, s.Clock.Now())
+		_, err := tx.Exec(ctx, `INSERT INTO audio_chunks (huddle_id, utterance_id, chunk_index, audio, created_at)
+			VALUES ($1, $2, $3, $4, $5) ON CONFLICT (huddle_id, utterance_id, chunk_index) DO UPDATE SET created_at = $5`,
+			id.HuddleID, id.UtteranceID, id.Index, data, s.Clock.Now())
 		if err != nil {
 			return fmt.Errorf("store chunk audio: %w", err)
-		}
-		if result.RowsAffected() == 0 {
-			return nil
 		}
 		return s.Jobs.Enqueue(ctx, tx, RetryJob{id})
 	})

@@ -98,10 +98,11 @@ func (s *TranscriptionService) transcribeAudio(ctx context.Context, audio Audio,
 	return cleanTranscription(text), nil
 }
 
-// getStoredText returns pgx.ErrNoRows for a new chunk.
+// getStoredText returns pgx.ErrNoRows for a new chunk, and for one that has been queued for too long.
 func (s *TranscriptionService) getStoredText(ctx context.Context, id ChunkID) (string, error) {
 	var text *string
-	err := s.Pool.QueryRow(ctx, `SELECT text FROM audio_chunks WHERE `+chunkCondition, id.HuddleID, id.UtteranceID, id.Index).Scan(&text)
+	err := s.Pool.QueryRow(ctx, `SELECT text FROM audio_chunks WHERE (text IS NOT NULL OR created_at > $4) AND `+chunkCondition,
+		id.HuddleID, id.UtteranceID, id.Index, s.Clock.Now().Add(-MaxQueueTime)).Scan(&text)
 	if err != nil {
 		return "", fmt.Errorf("get chunk: %w", err)
 	}

@@ -134,6 +134,18 @@ func TestChunkCanBeUploadedAgainAfterItsJobGaveUp(t *testing.T) {
 	assert.Equal(t, fake.FixedTranscript, f.transcribeChunk(0))
 }
 
+func TestChunkWhoseJobIsLostIsTranscribedOnALaterUpload(t *testing.T) {
+	f := newFixture(t, testserver.Options{})
+	_, err := f.Pool.Exec(t.Context(), `INSERT INTO audio_chunks (huddle_id, utterance_id, chunk_index, audio, created_at)
+		VALUES ($1, $2, 0, $3, $4)`, f.huddleID, f.utteranceID, silence, f.Clock.Now())
+	require.NoError(t, err)
+	require.Equal(t, http.StatusAccepted, f.uploadChunk(0, silence).Status)
+
+	f.Clock.Advance(speech.MaxQueueTime)
+
+	assert.Equal(t, fake.FixedTranscript, f.transcribeChunk(0))
+}
+
 func TestRejectedAudioIsNotRetried(t *testing.T) {
 	f := newFixture(t, testserver.Options{})
 	f.Transcriber.SetFailure(speech.ErrAudioRejected)
