@@ -8,6 +8,7 @@ import (
 	"net/http"
 	"net/url"
 	"strings"
+	"sync"
 	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -35,7 +36,7 @@ var MaxUploadBytes = map[string]int64{
 }
 
 // loadRoutes returns the OpenAPI operations by getRouteName.
-func loadRoutes() (map[string]*routers.Route, error) {
+var loadRoutes = sync.OnceValues(func() (map[string]*routers.Route, error) {
 	document, err := openapi3.NewLoader().LoadFromData(api.Document)
 	if err != nil {
 		return nil, fmt.Errorf("load OpenAPI document: %w", err)
@@ -50,7 +51,7 @@ func loadRoutes() (map[string]*routers.Route, error) {
 		}
 	}
 	return routes, nil
-}
+})
 
 // validateRequest limits the body, then checks the request against its OpenAPI operation.
 func validateRequest(c *gin.Context, route *routers.Route) error {
@@ -69,7 +70,7 @@ func validateRequest(c *gin.Context, route *routers.Route) error {
 	for _, parameter := range c.Params {
 		pathParameters[parameter.Key] = parameter.Value
 	}
-	// Security was checked before the body was read, so the validator gets a document without it.
+	// Security was checked before the body was read, so the validator gets an operation without it.
 	unsecuredOperation := *route.Operation
 	unsecuredOperation.Security = openapi3.NewSecurityRequirements()
 	unsecuredRoute := *route

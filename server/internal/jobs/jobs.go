@@ -129,12 +129,11 @@ func (r *Runner) Enqueue(ctx context.Context, tx pgx.Tx, job queue.Job) error {
 
 // Run works on jobs until ctx is cancelled. Jobs that are cancelled with it are retried later.
 func (r *Runner) Run(ctx context.Context) error {
-	if err := r.client.Start(ctx); err != nil {
-		if ctx.Err() != nil {
-			return nil
-		}
+	switch err := r.client.Start(ctx); {
+	case err == nil:
+		<-r.client.Stopped()
+	case ctx.Err() == nil:
 		return fmt.Errorf("start job client: %w", err)
 	}
-	<-r.client.Stopped()
 	return nil
 }
