@@ -1,6 +1,7 @@
 package document
 
 import (
+	"regexp"
 	"strings"
 
 	"golang.org/x/text/encoding"
@@ -16,11 +17,14 @@ const (
 	bytesPerControlCode   = 50
 )
 
+// colorCodes are the escape sequences in text that was saved from a terminal.
+var colorCodes = regexp.MustCompile("\x1b\\[[0-9;]*m")
+
 // ReadText decodes UTF-8, or UTF-16 with a byte order mark. A legacy code page is ambiguous,
 // so it yields apperror.UnsupportedEncoding, as binary data does.
 func ReadText(data []byte) ([]Page, error) {
 	decoded, _, err := transform.Bytes(unicode.BOMOverride(encoding.UTF8Validator), data)
-	text := strings.TrimRight(string(decoded), "\x00")
+	text := colorCodes.ReplaceAllString(strings.TrimRight(string(decoded), "\x00"), "")
 	if err != nil || isBinary(text) {
 		return nil, apperror.New(apperror.UnsupportedEncoding, "text is neither UTF-8 nor UTF-16 with a byte order mark")
 	}

@@ -35,6 +35,7 @@ func TestReadTextReadsEachVariantAsTheCleanFile(t *testing.T) {
 		"decomposed accents":     norm.NFD.String(cleanText),
 		"trailing spaces":        strings.ReplaceAll(cleanText, "\n", " \t\n") + "\n\n",
 		"a stray NUL":            strings.Replace(cleanText, "plan", "plan\x00", 1),
+		"terminal colours":       "\x1b[1;32m" + cleanText + "\x1b[0m",
 		"NUL padding":            cleanText + strings.Repeat("\x00", 500),
 		"a DOS end-of-file mark": windowsText + "\x1a",
 	} {
