@@ -62,10 +62,17 @@ func InsertTurn(ctx context.Context, tx pgx.Tx, t Turn) (Turn, error) {
 	return inserted, err
 }
 
-// AppendSegment adds a segment to a pending turn and returns the turn, or apperror.NotFound.
-func AppendSegment(ctx context.Context, tx pgx.Tx, turnID uuid.UUID, text string) (Turn, error) {
-	return queryOne[Turn](ctx, tx, "incomplete turn", `UPDATE turns SET segments = array_append(segments, $2)
-		WHERE id = $1 AND NOT is_complete RETURNING `+turnColumns, turnID, text)
+// AppendSegment adds a segment to an incomplete turn and returns the turn. It returns apperror.NotFound
+// unless the turn's round is open and loopID has the huddle. It is one statement, because its latency
+// delays the first audio; like a transaction, it locks the huddle before the turn.
+func AppendSegment(ctx context.Context, db postgres.Querier, loopID uuid.UUID, turn Turn, text string) (Turn, error) {
+	return queryOne[Turn](ctx, db, "incomplete turn", `
+		WITH locked AS (
+			UPDATE huddles SET has_stretch_reply = true
+			WHERE id = $1 AND loop_id = $2 AND round_id = $3 AND is_round_open RETURNING id)
+		UPDATE turns SET segments = array_append(segments, $5)
+		WHERE id = $4 AND EXISTS (SELECT FROM locked) AND NOT is_complete RETURNING `+turnColumns,
+		turn.HuddleID, loopID, turn.RoundID, turn.ID, text)
 }
 
 // SaveProgress writes what Play, Complete and Discard change. The caller has locked the huddle.

@@ -18,8 +18,10 @@ type change struct {
 	huddle.Huddle
 	// stored is the row as the database has it.
 	stored huddle.Huddle
-	// hasChangedTurns is set when a turn changes without the huddle's row.
-	hasChangedTurns bool
+	// pendingTurns caches the turns that listPendingTurns has read. It is nil until then.
+	pendingTurns []huddle.Turn
+	// changedTurns are the turns that were added or changed.
+	changedTurns []huddle.Turn
 	// account is nil in changeTurns.
 	account *credit.Account
 	tx      pgx.Tx
@@ -85,29 +87,42 @@ func (s *Service) applyEdit(ctx context.Context, c *change, edit func(c *change)
 	return refusal
 }
 
-// changeTurns is changeHuddle for the frequent writes of playback and generation. It locks only the
-// huddle, does not meter, and does not announce the row: NOTIFY serializes commits.
+// changeTurns is changeHuddle for the frequent writes of playback and generation, which happen on the
+// instance of the huddle's loop. It locks only the huddle and does not meter. It emits the changed
+// turns itself and does not announce the row, because NOTIFY serializes commits.
 func (s *Service) changeTurns(ctx context.Context, ref huddle.Ref, edit func(c *change) error) error {
-	return pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
+	loop := s.findLoop(ref.ID)
+	hasLoop := loop != nil && loop.ref == ref
+	if hasLoop {
+		loop.emitMutex.Lock()
+		defer loop.emitMutex.Unlock()
+	}
+	var c *change
+	err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
 		locked, err := huddle.Lock(ctx, tx, ref.UserID, ref.ID)
 		if err != nil {
 			return err
 		}
-		c := s.newChange(tx, nil, locked)
-		if err := edit(c); err != nil {
+		c = s.newChange(tx, nil, locked)
+		if err := edit(c); err != nil || c.Huddle == c.stored {
 			return err
 		}
 		return c.save(ctx)
 	})
+	if err == nil && hasLoop && c.HasLoop(loop.id) {
+		for _, turn := range c.changedTurns {
+			loop.emitTurn(turn)
+		}
+	}
+	return err
 }
 
-func (c *change) isModified() bool { return c.Huddle != c.stored || c.hasChangedTurns }
-
-// publish saves the huddle and announces it, if it was modified.
+// publish saves the huddle and announces it, if it or one of its turns has changed.
 func (c *change) publish(ctx context.Context) error {
-	if !c.isModified() {
+	if c.Huddle == c.stored && len(c.changedTurns) == 0 {
 		return nil
 	}
+	c.changedTurns = nil
 	if err := c.save(ctx); err != nil {
 		return err
 	}
@@ -115,15 +130,12 @@ func (c *change) publish(ctx context.Context) error {
 }
 
 func (c *change) save(ctx context.Context) error {
-	if !c.isModified() {
-		return nil
-	}
 	hasNewSpeaker := c.CurrentSpeaker != c.stored.CurrentSpeaker
 	saved, err := huddle.Save(ctx, c.tx, c.Huddle)
 	if err != nil {
 		return err
 	}
-	c.Huddle, c.stored, c.hasChangedTurns = saved, saved, false
+	c.Huddle, c.stored = saved, saved
 	if hasNewSpeaker {
 		return c.notify(ctx, notify.SpeakerChanged)
 	}

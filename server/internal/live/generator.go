@@ -94,7 +94,6 @@ func (g *roundGenerator) completeTurn(ctx context.Context) (isRoundOpen bool, er
 		isRoundOpen = c.IsRoundOpen
 		return err
 	})
-	g.loop.wake()
 	return isRoundOpen, err
 }
 

@@ -34,15 +34,15 @@ func (s *Service) JoinHuddle(
 			loop, isRunning = running, true
 			return nil
 		}
-		pendingTurns, err := huddle.ListPendingTurns(ctx, c.tx, c.ID)
+		pendingTurns, err := c.listPendingTurns(ctx)
 		if err != nil {
 			return err
 		}
-		emittedSequence := c.LastSequence
+		finalSequence := c.LastSequence
 		if len(pendingTurns) > 0 {
-			emittedSequence = pendingTurns[0].Sequence - 1
+			finalSequence = pendingTurns[0].Sequence - 1
 		}
-		loop = newLoop(s, c.Huddle, device, emittedSequence)
+		loop = newLoop(s, c.Huddle, device, finalSequence)
 		return c.replaceLoop(ctx, loop.id)
 	})
 	if err != nil {

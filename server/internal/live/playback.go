@@ -40,15 +40,19 @@ func (s *Service) ReportPlayback(ctx context.Context, ref huddle.Ref, playback P
 
 // InterruptTurn discards what was not played of the position's round, and cancels its generation.
 func (s *Service) InterruptTurn(ctx context.Context, ref huddle.Ref, playback Playback) error {
-	return s.changePlayback(ctx, ref, playback, func(c *change, turn huddle.Turn) error {
+	err := s.changePlayback(ctx, ref, playback, func(c *change, turn huddle.Turn) error {
 		return c.interruptRound(ctx, turn.RoundID, playback.Position)
 	})
+	if err == nil {
+		s.WakeLoop(ref.ID)
+	}
+	return err
 }
 
 func (s *Service) changePlayback(
 	ctx context.Context, ref huddle.Ref, playback Playback, edit func(c *change, turn huddle.Turn) error,
 ) error {
-	err := s.changeTurns(ctx, ref, func(c *change) error {
+	return s.changeTurns(ctx, ref, func(c *change) error {
 		if err := c.checkEpoch(playback.Epoch); err != nil {
 			return err
 		}
@@ -58,19 +62,32 @@ func (s *Service) changePlayback(
 		}
 		return edit(c, turn)
 	})
-	if err == nil {
-		// These events come by the audio device's socket, so the loop is on this instance.
-		s.WakeLoop(ref.ID)
-	}
-	return err
 }
 
 func (c *change) getAdvisorTurn(ctx context.Context, turnID uuid.UUID) (huddle.Turn, error) {
+	pendingTurns, err := c.listPendingTurns(ctx)
+	if err != nil {
+		return huddle.Turn{}, err
+	}
+	if index := findTurnIndex(pendingTurns, turnID); index >= 0 {
+		return pendingTurns[index], nil
+	}
 	turn, err := huddle.GetTurn(ctx, c.tx, c.UserID, c.ID, turnID)
 	if err == nil && turn.Speaker == huddle.User {
 		return turn, apperror.New(apperror.InvalidRequest, "playbackPosition names the user's turn %s", turnID)
 	}
 	return turn, err
+}
+
+func (c *change) listPendingTurns(ctx context.Context) (turns []huddle.Turn, err error) {
+	if c.pendingTurns == nil {
+		c.pendingTurns, err = huddle.ListPendingTurns(ctx, c.tx, c.ID)
+	}
+	return c.pendingTurns, err
+}
+
+func findTurnIndex(turns []huddle.Turn, turnID uuid.UUID) int {
+	return slices.IndexFunc(turns, func(turn huddle.Turn) bool { return turn.ID == turnID })
 }
 
 func (c *change) applyPosition(ctx context.Context, position *Position) error {
@@ -94,13 +111,14 @@ func (c *change) interruptRound(ctx context.Context, roundID uuid.UUID, position
 // editPending applies position and then edit to the pending turns, and saves those that changed.
 // All pending turns belong to the latest round. A position that names no pending turn is outdated.
 func (c *change) editPending(ctx context.Context, position *Position, edit func(turn *huddle.Turn)) error {
-	turns, err := huddle.ListPendingTurns(ctx, c.tx, c.ID)
+	turns, err := c.listPendingTurns(ctx)
 	if err != nil {
 		return err
 	}
-	positionIndex := slices.IndexFunc(turns, func(turn huddle.Turn) bool {
-		return position != nil && turn.ID == position.TurnID
-	})
+	positionIndex := -1
+	if position != nil {
+		positionIndex = findTurnIndex(turns, position.TurnID)
+	}
 	for index, turn := range turns {
 		storedProgress := turn.GetProgress()
 		if index < positionIndex {
@@ -112,7 +130,7 @@ func (c *change) editPending(ctx context.Context, position *Position, edit func(
 		if turn.GetProgress() == storedProgress {
 			continue
 		}
-		c.hasChangedTurns = true
+		c.pendingTurns, c.changedTurns = nil, append(c.changedTurns, turn)
 		if err := huddle.SaveProgress(ctx, c.tx, turn); err != nil {
 			return err
 		}

@@ -95,7 +95,7 @@ func (c *change) addTurn(ctx context.Context, turn huddle.Turn) (huddle.Turn, er
 	turn.HuddleID, turn.Sequence, turn.CreatedAt = c.ID, c.LastSequence+1, c.now
 	inserted, err := huddle.InsertTurn(ctx, c.tx, turn)
 	if err == nil {
-		c.LastSequence = inserted.Sequence
+		c.LastSequence, c.changedTurns = inserted.Sequence, append(c.changedTurns, inserted)
 	}
 	return inserted, err
 }
