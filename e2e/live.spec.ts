@@ -178,20 +178,29 @@ test('Skip gives the floor to the next advisor', async ({ page, server }) => {
   await expect(getStatus(page)).toContainText(`${nextName} is speaking`);
 });
 
-test('the transcript stops following when the user scrolls up, until "Jump to latest"', async ({
-  page,
-}) => {
-  await page.setViewportSize({ width: 320, height: 568 });
-  await startHuddle(page);
-  await waitForFloor(page);
-  await getButton(page, 'Keep going').click();
-  await waitForFloor(page, 4);
+test.describe('a transcript that is scrolled up', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
 
-  await getTranscript(page).press('PageUp');
-  await expect(getAdvisorRows(page).first()).not.toBeInViewport();
-  await getButton(page, 'Jump to latest').click();
+  test.beforeEach(async ({ page }) => {
+    await startHuddle(page);
+    await waitForFloor(page);
+    await getButton(page, 'Keep going').click();
+    await waitForFloor(page, 4);
+    await getTranscript(page).press('PageUp');
+    await expect(getAdvisorRows(page).first()).not.toBeInViewport();
+  });
 
-  await expect(getAdvisorRows(page).first()).toBeInViewport();
+  test('returns to the newest line with "Jump to latest"', async ({ page }) => {
+    await getButton(page, 'Jump to latest').click();
+
+    await expect(getAdvisorRows(page).first()).toBeInViewport();
+  });
+
+  test('follows again when the user sends a message', async ({ page }) => {
+    await sendMessage(page, 'One more thing');
+
+    await expect(getButton(page, 'Jump to latest')).toBeHidden();
+  });
 });
 
 test('typed text survives leaving the huddle', async ({ page }) => {

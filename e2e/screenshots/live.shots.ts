@@ -45,7 +45,8 @@ test('Live Huddle, a round', async ({ page, server }) => {
   await expect(getStatus(page)).toContainText('is next');
   await capture(page, 'live-speaking');
 
-  await getTranscript(page).press('PageUp');
+  await getTranscript(page).hover();
+  await page.mouse.wheel(0, -400);
   await capture(page, 'live-scrolled');
 });
 

@@ -45,7 +45,7 @@ export function Touchable({
       onPress={() => onPress?.()}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
-      style={[styles.base, { outlineColor: colors.accent }, style]}
+      style={[styles.base, style]}
     >
       {({ pressed }) => (
         <>

@@ -15,7 +15,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 const MIN_HEIGHT_FOR_LARGE_BUTTON = 700;
 
-interface CarButtonProps extends TouchableProps {
+export interface CarButtonProps extends TouchableProps {
   icon: IconName;
   label: string;
   isPrimary?: boolean;
@@ -38,7 +38,8 @@ export function CarButton({
   ...touchableProps
 }: CarButtonProps) {
   const { colors, isDark } = useTheme();
-  const isLarge = useWindowDimensions().height >= MIN_HEIGHT_FOR_LARGE_BUTTON && isPrimary;
+  const isLarge =
+    useWindowDimensions().height >= MIN_HEIGHT_FOR_LARGE_BUTTON && isPrimary && !isInline;
   const isFilled = isPrimary && !touchableProps.disabled;
   const enabledColor = isPrimary ? 'onAccent' : color;
   const contentColor = touchableProps.disabled ? 'textMuted' : enabledColor;
@@ -62,7 +63,7 @@ export function CarButton({
       {isLoading ? (
         <Spinner color={contentColor} />
       ) : (
-        <Icon name={icon} color={contentColor} size={isLarge ? 76 : 44} />
+        <Icon name={icon} color={contentColor} size={isLarge ? 76 : 40} />
       )}
       <Text
         variant={isLarge ? 'title' : 'heading'}

@@ -4,20 +4,25 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MAX_BAR_FONT_SCALE } from '../../live/components/barFontScale';
+import { CarButton, type CarButtonProps } from './CarButton';
 import { CarNotice, type CarNoticeContent } from './CarNotice';
 import { CarSpeaker } from './CarSpeaker';
+
+const ACTION_HEIGHT = layout.carTouchTarget + space.lg;
 
 export interface CarLayoutProps {
   title?: string;
   meter?: ReactNode;
   /** Why the huddle is not running. Without it the display shows who has the floor. */
   notice?: CarNoticeContent;
+  /** One button below the notice, for a state that has no huddle to control. */
+  action?: Pick<CarButtonProps, 'icon' | 'label' | 'onPress'>;
   /** The CarButtons. */
   children?: ReactNode;
 }
 
 /** The display stands above the controls in portrait, and beside them in landscape. */
-export function CarLayout({ title, meter, notice, children }: CarLayoutProps) {
+export function CarLayout({ title, meter, notice, action, children }: CarLayoutProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
@@ -47,9 +52,14 @@ export function CarLayout({ title, meter, notice, children }: CarLayoutProps) {
           contentContainerStyle={styles.displayContent}
         >
           {notice ? (
-            <CarNotice {...notice} height={displayHeight} />
+            <CarNotice {...notice} height={displayHeight - (action ? ACTION_HEIGHT : 0)} />
           ) : (
             <CarSpeaker height={displayHeight} />
+          )}
+          {action && (
+            <View style={styles.action}>
+              <CarButton {...action} isPrimary isInline />
+            </View>
           )}
         </ScrollView>
       </View>
@@ -81,6 +91,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: layout.gutter,
     paddingVertical: space.sm,
   },
+  action: { width: '100%', maxWidth: 360, height: ACTION_HEIGHT, paddingTop: space.lg },
   controls: { flex: 1.2, gap: space.md, padding: space.md, paddingTop: 0 },
   landscapeControls: { paddingTop: space.md, paddingLeft: 0 },
 });

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import type { FailureCode } from '../../api/apiError';
-import { CarButton } from './CarButton';
 import { CarLayout } from './CarLayout';
 
 export function CarLoadFailure({ code, onRetry }: { code: FailureCode; onRetry: () => void }) {
@@ -13,10 +12,11 @@ export function CarLoadFailure({ code, onRetry }: { code: FailureCode; onRetry: 
         title: t('live.loadFailed'),
         message: t(`errors.${code}`),
       }}
-    >
-      {code !== 'not_found' && (
-        <CarButton isPrimary icon="refresh" label={t('common.retry')} onPress={onRetry} />
-      )}
-    </CarLayout>
+      action={
+        code === 'not_found'
+          ? undefined
+          : { icon: 'refresh', label: t('common.retry'), onPress: onRetry }
+      }
+    />
   );
 }

@@ -41,13 +41,11 @@ export function RecentHuddleFinder({ onFound }: { onFound: (huddleId: string) =>
         title: t('car.noHuddle.title'),
         message: t('car.noHuddle.message'),
       }}
-    >
-      <CarButton
-        isPrimary
-        icon="plus"
-        label={t('common.newHuddle')}
-        onPress={() => navigation.navigate('NewHuddle')}
-      />
-    </CarLayout>
+      action={{
+        icon: 'plus',
+        label: t('common.newHuddle'),
+        onPress: () => navigation.navigate('NewHuddle'),
+      }}
+    />
   );
 }

@@ -136,7 +136,7 @@ export const live = {
     setting: 'Text only is on.',
     settings: 'Settings',
     turnOff: 'Turn off',
-    noVoice: 'Voices are unavailable, so replies appear as text.',
+    noVoice: 'Voices are unavailable right now, so the replies appear as text.',
     lowCredit: 'About 1 minute left',
     slow: 'Connection slow, switch to typing?',
     offline: 'No connection. Carry on: your words are saved and sent when it’s back.',

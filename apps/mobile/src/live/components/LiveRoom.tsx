@@ -19,7 +19,7 @@ import { TranscriptSkeleton } from './TranscriptSkeleton';
 
 const MIN_REGULAR_HEIGHT = 660;
 const MIN_COMPACT_HEIGHT = 420;
-const PANEL_COLUMN_WIDTH = 290;
+const PANEL_COLUMN_WIDTH = 264;
 /** The conversation keeps at least this width beside the panel column and the app's sidebar. */
 const MIN_CONVERSATION_WIDTH = 360;
 

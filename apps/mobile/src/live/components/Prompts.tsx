@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { selectIsPanelBusy, selectIsReconnecting } from '../hooks/liveSelectors';
 import { useCredits } from '../hooks/useCredits';
 import { useLiveSession, useLiveState } from '../hooks/useLiveState';
+import { MAX_BAR_FONT_SCALE } from './barFontScale';
 
 /** `onType` is absent where the text field is already on screen. */
 function ConnectionBanner({ onType }: { onType?: () => void }) {
@@ -49,6 +50,7 @@ function TurnOptions() {
           label={t('live.ask.pending', { name })}
           accessibilityLabel={t('live.ask.cancel', { name })}
           trailingIcon="close"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           onPress={() => session.askAdvisor(null)}
         />
       )}
@@ -57,6 +59,7 @@ function TurnOptions() {
           icon="hand-back-right-outline"
           color="accent"
           label={t('live.controls.letMeFinish')}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           onPress={() => session.setManualEndOfTurn(true)}
         />
       )}

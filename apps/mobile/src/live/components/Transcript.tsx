@@ -1,5 +1,5 @@
-import { Chip, getKeyProps, layout, space, Spinner, useTheme } from '@quintet/design';
-import { useMemo, useRef, useState } from 'react';
+import { Chip, getKeyProps, layout, scrimColor, space, Spinner, useTheme } from '@quintet/design';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, StyleSheet, View, type ListRenderItem } from 'react-native';
 import { buildTranscriptRows, type TranscriptRow } from '../../transcript/transcriptRows';
@@ -46,7 +46,15 @@ export function Transcript(pendingTurnsProps: PendingTurnsProps) {
   const list = useRef<FlatList<TranscriptRow>>(null);
   const scrollOffset = useRef(0);
   const [isFollowing, setIsFollowing] = useState(true);
+  const hasUserInput = useLiveState(
+    state => state.talkState !== 'idle' || state.queuedTurns.length > 0
+  );
   useReplyAnnouncement();
+
+  // A user who talks or sends a message wants to see it, wherever they had scrolled to.
+  useEffect(() => {
+    if (hasUserInput) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [hasUserInput]);
 
   const scrollTo = (offset: number) => list.current?.scrollToOffset({ offset, animated: false });
   const scrollUp = (distance: number) => scrollTo(Math.max(0, scrollOffset.current + distance));
@@ -107,5 +115,10 @@ const styles = StyleSheet.create({
   list: { outlineOffset: -2 },
   content: { paddingHorizontal: layout.gutter, paddingVertical: space.md },
   olderTurns: { paddingVertical: space.lg },
-  jump: { position: 'absolute', bottom: space.md, alignSelf: 'center' },
+  jump: {
+    position: 'absolute',
+    bottom: space.md,
+    alignSelf: 'center',
+    boxShadow: `0 4px 16px ${scrimColor}33`,
+  },
 });
