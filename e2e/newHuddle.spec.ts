@@ -101,7 +101,7 @@ test.describe('with credits', () => {
     await attachNotes(page);
     await server.setFaults([{ method: 'POST', path: '/attachments$', status: 507 }]);
     await getButton(page, 'Start').click();
-    await expect(page.getByText('A file didn’t upload')).toBeVisible();
+    await expect(page.getByText('Notes.txt didn’t upload')).toBeVisible();
     expect(await listHuddles(account)).toMatchObject([{ status: 'paused', secondsUsed: 0 }]);
 
     await server.setFaults([]);

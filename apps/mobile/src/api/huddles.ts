@@ -64,25 +64,33 @@ export interface HuddleRequests {
   createHuddle(creation: Omit<HuddleCreation, 'clientId'>): Promise<Huddle>;
   resumeHuddle(huddleId: string): Promise<Huddle>;
   pauseHuddle(huddle: Huddle): Promise<void>;
+  /** Resolves to null if the huddle does not exist. */
+  findHuddle(huddleId: string): Promise<Huddle | null>;
   /** Succeeds if the huddle is already gone. */
   deleteHuddle(huddleId: string): Promise<void>;
 }
 
+function ignoreNotFound(error: unknown): null {
+  if (getFailureCode(error) !== 'not_found') throw error;
+  return null;
+}
+
 function createHuddleRequests({ http, clientId }: ApiClient): HuddleRequests {
   return {
-    createHuddle: async creation =>
-      (await http.post<Huddle>('/huddles', { ...creation, clientId })).data,
-    resumeHuddle: async huddleId =>
-      (await http.post<Huddle>(`/huddles/${huddleId}/resume`, { clientId })).data,
+    async createHuddle(creation) {
+      return (await http.post<Huddle>('/huddles', { ...creation, clientId })).data;
+    },
+    async resumeHuddle(huddleId) {
+      return (await http.post<Huddle>(`/huddles/${huddleId}/resume`, { clientId })).data;
+    },
     async pauseHuddle({ id, epoch }) {
       await http.post(`/huddles/${id}/pause`, { epoch });
     },
+    async findHuddle(huddleId) {
+      return (await http.get<Huddle>(`/huddles/${huddleId}`).catch(ignoreNotFound))?.data ?? null;
+    },
     async deleteHuddle(huddleId) {
-      try {
-        await http.delete(`/huddles/${huddleId}`);
-      } catch (error) {
-        if (getFailureCode(error) !== 'not_found') throw error;
-      }
+      await http.delete(`/huddles/${huddleId}`).catch(ignoreNotFound);
     },
   };
 }

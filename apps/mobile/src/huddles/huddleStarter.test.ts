@@ -12,7 +12,8 @@ class FakeRequests {
   dropsNextResponse = false;
 
   createHuddle: HuddleRequests['createHuddle'] = async ({ id, topic, initialStatus }) => {
-    const huddle = this.huddles.get(id) ?? buildHuddle({ id, topic, status: initialStatus });
+    const epoch = initialStatus === 'paused' ? 0 : 1;
+    const huddle = this.huddles.get(id) ?? buildHuddle({ id, topic, epoch, status: initialStatus });
     this.huddles.set(id, huddle);
     if (!this.dropsNextResponse) return { ...huddle };
     this.dropsNextResponse = false;
@@ -21,6 +22,10 @@ class FakeRequests {
 
   async resumeHuddle(huddleId: string) {
     return Object.assign(this.huddles.get(huddleId)!, { status: 'active' });
+  }
+
+  async findHuddle(huddleId: string) {
+    return this.huddles.get(huddleId) ?? null;
   }
 
   async deleteHuddle(huddleId: string) {
@@ -71,8 +76,15 @@ test('a retry resumes a huddle that the server paused meanwhile', async () => {
   expect(await starter.startHuddle(REQUEST)).toMatchObject({ status: 'active' });
 });
 
-test('a retry with an edited topic replaces the first huddle', async () => {
-  const { requests, starter } = await createSubjectAfterLostResponse();
+test('a retry with an edited topic replaces a huddle that never started', async () => {
+  const { requests, starter } = createSubject();
+  await starter.startHuddle({ ...REQUEST, uploadFiles: async () => false });
   await starter.startHuddle({ ...REQUEST, topic: 'Hiring' });
   expect([...requests.huddles.values()]).toMatchObject([{ topic: 'Hiring' }]);
+});
+
+test('a retry with an edited topic keeps a huddle that was active', async () => {
+  const { requests, starter } = await createSubjectAfterLostResponse();
+  await starter.startHuddle({ ...REQUEST, topic: 'Hiring' });
+  expect([...requests.huddles.values()]).toMatchObject([{ topic: 'Pricing' }, { topic: 'Hiring' }]);
 });

@@ -26,8 +26,10 @@ export function createHuddleStarter(requests: Omit<HuddleRequests, 'pauseHuddle'
 
   async function prepareAttempt({ topic, goal }: StartRequest): Promise<Attempt> {
     if (lastAttempt?.topic === topic && lastAttempt.goal === goal) return lastAttempt;
-    // The topic and goal of a stored huddle cannot change, so an edited draft replaces the huddle.
-    if (lastAttempt) await requests.deleteHuddle(lastAttempt.id);
+    // The topic and goal of a stored huddle cannot change, so an edited draft needs a new one.
+    // The old one is kept if it was ever active, because it may hold a discussion by now.
+    const oldHuddle = lastAttempt && (await requests.findHuddle(lastAttempt.id));
+    if (oldHuddle?.epoch === 0) await requests.deleteHuddle(oldHuddle.id);
     lastAttempt = { id: createUuid(), topic, goal };
     return lastAttempt;
   }

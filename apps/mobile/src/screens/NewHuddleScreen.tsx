@@ -17,6 +17,7 @@ import { getFailureCode } from '../api/apiError';
 import { useIsOnline } from '../api/useIsOnline';
 import { useUser } from '../api/user';
 import { AttachmentDraftField } from '../attachments/components/AttachmentDraftField';
+import { DraftFailureBanner } from '../attachments/components/DraftFailureBanner';
 import { useAttachmentDraft } from '../attachments/hooks/useAttachmentDraft';
 import { GoalPicker } from '../huddles/components/GoalPicker';
 import { OfflineBanner } from '../huddles/components/OfflineBanner';
@@ -75,7 +76,7 @@ export function NewHuddleScreen({ navigation, route: { params } }: ScreenProps<'
       }
       footer={
         <>
-          {start.data === null && <Banner tone="danger" message={t('huddles.form.uploadFailed')} />}
+          <DraftFailureBanner draft={attachments} />
           {failureCode && failureCode !== 'out_of_credits' && (
             <Banner tone="danger" message={t(`errors.${failureCode}`)} />
           )}

@@ -12,6 +12,9 @@ export function usePendingPurchases() {
   const outcome = usePurchaseOutcome();
   const { mutate } = usePurchaseCommand();
 
+  // An outcome from before this sign-in belongs to the previous user.
+  useEffect(() => setPurchaseOutcome(null), []);
+
   useEffect(() => {
     if (isOnline) mutate({ name: 'recover' });
   }, [isOnline, mutate]);
@@ -20,7 +23,4 @@ export function usePendingPurchases() {
     if (!isOnline || outcome?.name !== 'unconfirmed') return;
     return clock.schedule(() => mutate({ name: 'recover' }), RETRY_DELAY_MS);
   }, [clock, isOnline, mutate, outcome]);
-
-  // The next user of this device must not see this user's outcome.
-  useEffect(() => () => setPurchaseOutcome(null), []);
 }

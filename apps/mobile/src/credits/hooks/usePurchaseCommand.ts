@@ -19,9 +19,11 @@ export function setPurchaseOutcome(outcome: PurchaseOutcome | null) {
   usePurchaseOutcome.setState(outcome, true);
 }
 
+const isPaymentUnconfirmed = () => usePurchaseOutcome.getState()?.name === 'unconfirmed';
+
 /** An unconfirmed payment stays on screen, and is retried, until the server answers. */
 export function dismissPurchaseOutcome() {
-  if (usePurchaseOutcome.getState()?.name !== 'unconfirmed') setPurchaseOutcome(null);
+  if (!isPaymentUnconfirmed()) setPurchaseOutcome(null);
 }
 
 function runCommand(context: PurchaseContext, command: PurchaseCommand) {
@@ -44,7 +46,8 @@ export function usePurchaseCommand() {
     mutationFn: async (command: PurchaseCommand) =>
       billing && runCommand({ billing, storage, confirmPayment }, command),
     onSuccess: outcome => {
-      if (outcome) setPurchaseOutcome(outcome);
+      // Null while a payment is unconfirmed means that another browser tab has confirmed it.
+      if (outcome || isPaymentUnconfirmed()) setPurchaseOutcome(outcome);
     },
     onError: (_error, command) => {
       setPurchaseOutcome({ name: command.name === 'buy' ? 'paymentFailed' : 'restoreFailed' });

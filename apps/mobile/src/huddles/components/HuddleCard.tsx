@@ -162,6 +162,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingBottom: space.md,
   },
+  // The button takes its row's free space only once it has wrapped onto a row of its own.
   panel: { flexDirection: 'row', flexGrow: 1000, gap: 2 },
   resumeHere: { flexGrow: 1, flexShrink: 1 },
 });

@@ -29,6 +29,7 @@ import { TranscriptStatus } from './TranscriptStatus';
 type Tab = 'perspectives' | 'transcript' | 'files';
 
 const EARLIER_ROW_STEP = 10;
+const RENDERED_SCREEN_COUNT = 7;
 const SCROLL_INTERVAL_MS = 50;
 
 interface HuddleSectionsProps {
@@ -122,6 +123,7 @@ export function HuddleSections({ huddle, transcript, onHeadingHiddenChange }: Hu
       renderItem={renderRow}
       renderSectionHeader={() => controls}
       stickySectionHeadersEnabled={!isLargeText}
+      windowSize={RENDERED_SCREEN_COUNT}
       onScroll={scroll.onScroll}
       scrollEventThrottle={SCROLL_INTERVAL_MS}
       ListHeaderComponent={<HuddleHeading huddle={huddle} onLayout={scroll.onHeadingLayout} />}

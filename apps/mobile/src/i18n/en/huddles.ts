@@ -58,7 +58,6 @@ export const huddles = {
     cost_one: '1 credit a minute · you have {{count}}',
     cost_other: '1 credit a minute · you have {{count}}',
     offline: 'Reconnect to start. Your topic is saved.',
-    uploadFailed: 'A file didn’t upload. Press Start to try again, or remove the file.',
   },
   rename: {
     action: 'Rename',
