@@ -1,3 +1,4 @@
+import axios from 'axios';
 import {
   FileAccessDeniedError,
   type FilePicker,
@@ -8,9 +9,9 @@ import {
 } from '../../src/services';
 
 export async function downloadBlob(source: RemoteFile, signal?: AbortSignal): Promise<Blob> {
-  const response = await fetch(source.url, { headers: source.headers, signal });
-  if (!response.ok) throw new Error(`GET ${source.url} returned status ${response.status}`);
-  return response.blob();
+  const { url, headers } = source;
+  const response = await axios.get(url, { headers, signal, responseType: 'arraybuffer' });
+  return new Blob([response.data], { type: String(response.headers['content-type']) });
 }
 
 /** Keeps files in memory. Uploads and downloads are real HTTP requests. */

@@ -1,7 +1,6 @@
 import type { AudioRecorder, Clock, RecordedChunk } from '../../src/services';
 import type { FakeFileStorage } from './files';
 
-const LEVEL_INTERVAL_MS = 50;
 const SPEECH_DURATION_MS_PER_WORD = 300;
 /** One syllable: speech rises and falls, unlike background noise. */
 const SPEECH_LEVELS_DB = [-18, -22, -40, -20];
@@ -30,8 +29,7 @@ function encodeWav(durationMs: number, transcript: string): Uint8Array {
 /** A microphone in a quiet room. Each chunk transcribes to the words that `speak` put in it. */
 export class FakeRecorder implements AudioRecorder {
   backgroundLevelDb = -60;
-  /** Stops the levels, as the operating system does during a call. */
-  isInterrupted = false;
+  levelIntervalMs = 50;
   /** The next `start` rejects with this error. */
   startError: Error | null = null;
   private cancelLevelTimer: (() => void) | null = null;
@@ -88,10 +86,10 @@ export class FakeRecorder implements AudioRecorder {
   private scheduleLevel(onLevel: (levelDb: number) => void, levelIndex: number) {
     this.cancelLevelTimer = this.clock.schedule(() => {
       this.scheduleLevel(onLevel, levelIndex + 1);
-      if (this.isInterrupted) return;
       const speechLevelDb = SPEECH_LEVELS_DB[levelIndex % SPEECH_LEVELS_DB.length]!;
-      const isSpeaking = this.clock.now() <= this.speechEndsAt;
+      // A level covers the whole interval before it.
+      const isSpeaking = this.clock.now() - this.levelIntervalMs < this.speechEndsAt;
       onLevel(Math.max(this.backgroundLevelDb, isSpeaking ? speechLevelDb : -Infinity));
-    }, LEVEL_INTERVAL_MS);
+    }, this.levelIntervalMs);
   }
 }

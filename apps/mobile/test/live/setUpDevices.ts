@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { startTestServer, type TestServer } from '../../../../test/testServer';
 import { startLoopbackProxy } from '../loopbackProxy';
-import { createPreferences, TestDevice, type DeviceOptions } from './testDevice';
+import { createPreferences, type DeviceOptions } from './preferences';
+import { TestDevice } from './testDevice';
 
 /** Starts one server for the tests of a file, and shuts down each test's devices after it. */
 export function setUpDevices() {

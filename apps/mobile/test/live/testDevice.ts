@@ -1,4 +1,4 @@
-import type { Huddle, Settings, Turn, TurnPage } from '@quintet/contracts';
+import type { Huddle, Turn, TurnPage } from '@quintet/contracts';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { TestServer } from '../../../../test/testServer';
 import { createApiClient, type ApiClient } from '../../src/api/apiClient';
@@ -8,31 +8,12 @@ import type { LiveState } from '../../src/live/liveState';
 import { createFakeServices, ManualClock, type FakeServices } from '../fakeServices';
 import type { LoopbackProxy } from '../loopbackProxy';
 
+export const TOPIC = 'Should I raise my prices?';
+
 const STEP_MS = 50;
 const WAIT_TIMEOUT_MS = 20_000;
 /** Long enough for a test to act in the middle of a segment. */
 export const CLIP_DURATION_MS = 3000;
-
-export interface DeviceOptions extends Partial<Settings> {
-  isCarMode?: boolean;
-  capabilities?: Partial<LivePreferences['capabilities']>;
-}
-
-export function createPreferences(options: DeviceOptions = {}): LivePreferences {
-  const { isCarMode = false, capabilities, ...settings } = options;
-  return {
-    settings: { voiceSpeed: 1, openMic: false, textOnly: false, glassesLinked: false, ...settings },
-    capabilities: {
-      transcription: true,
-      voice: true,
-      vision: true,
-      purchases: true,
-      ...capabilities,
-    },
-    creditBalance: 30,
-    isCarMode,
-  };
-}
 
 /** A live session on a manual clock, connected to the real test server through a proxy. */
 export class TestDevice {
@@ -202,5 +183,3 @@ export class TestDevice {
     return request.finally(() => this.requestCount--);
   }
 }
-
-export const TOPIC = 'Should I raise my prices?';

@@ -1,0 +1,75 @@
+import {
+  appendSample,
+  detectVoiceActivity,
+  getMeterLevel,
+  type LevelSample,
+} from './voiceActivity';
+
+const INTERVAL_MS = 50;
+const SYLLABLE_DB = [-18, -22, -40, -20];
+
+const repeatLevels = (levelsDb: number[], durationMs: number) =>
+  Array.from(
+    { length: durationMs / INTERVAL_MS },
+    (_, index) => levelsDb[index % levelsDb.length]!
+  );
+
+function detectInLevels(levelsDb: number[], since = 0) {
+  const samples = levelsDb.reduce<LevelSample[]>(
+    (history, levelDb, index) =>
+      appendSample(history, { time: (index + 1) * INTERVAL_MS, levelDb }),
+    []
+  );
+  return detectVoiceActivity(samples, since);
+}
+
+test('speech in a quiet room is found with its start, end and peak', () => {
+  const activity = detectInLevels([
+    ...repeatLevels([-60], 1000),
+    ...repeatLevels(SYLLABLE_DB, 600),
+    ...repeatLevels([-60], 200),
+  ]);
+
+  expect(activity).toEqual({
+    speech: { startedAt: 1000, endedAt: 1600, peakDb: -18 },
+    silenceMs: 200,
+  });
+});
+
+test('speech from the first instant does not become the noise floor', () => {
+  expect(detectInLevels(repeatLevels(SYLLABLE_DB, 400)).speech).toMatchObject({ startedAt: 0 });
+});
+
+test('speech is still found after 20 s without a pause', () => {
+  expect(detectInLevels(repeatLevels(SYLLABLE_DB, 20_000), 19_000).speech).not.toBeNull();
+});
+
+test('a steady loud background is the noise floor', () => {
+  expect(detectInLevels(repeatLevels([-28, -25, -30, -26], 2000)).speech).toBeNull();
+});
+
+test('a background that sets in later becomes the noise floor within 3 s', () => {
+  const levelsDb = [...repeatLevels([-60], 1000), ...repeatLevels([-30], 3000)];
+
+  expect(detectInLevels(levelsDb).speech).toBeNull();
+});
+
+test('speech above a loud background is found', () => {
+  const levelsDb = [...repeatLevels([-32], 2000), ...repeatLevels([-15, -18, -32], 600)];
+
+  expect(detectInLevels(levelsDb).speech).toMatchObject({ startedAt: 2000 });
+});
+
+test('separate clicks are not speech', () => {
+  expect(detectInLevels(repeatLevels([-60, -60, -10], 1500)).speech).toBeNull();
+});
+
+test('faint noise after digital silence is not speech', () => {
+  const levelsDb = [...repeatLevels([-160], 1000), ...repeatLevels([-55], 500)];
+
+  expect(detectInLevels(levelsDb).speech).toBeNull();
+});
+
+test('the meter level stays between 0 and 1', () => {
+  expect([-160, 0].map(getMeterLevel)).toEqual([0, 1]);
+});
