@@ -1,8 +1,8 @@
-import type { Huddle } from '@quintet/contracts';
+import { buildHuddle } from '../../test/huddleRecords';
 import { CONNECTED, ENDED } from './connection/phase';
 import { formatElapsedTime, getElapsedSeconds } from './elapsedTime';
 
-const state = { huddle: { secondsUsed: 60 } as Huddle, huddleReceivedAt: 1000 };
+const state = { huddle: buildHuddle({ secondsUsed: 60 }), huddleReceivedAt: 1000 };
 
 test('the time of an active huddle advances from the last value of the server', () => {
   expect(getElapsedSeconds({ ...state, phase: CONNECTED }, 11_900)).toBe(70);
