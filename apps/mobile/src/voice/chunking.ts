@@ -2,7 +2,8 @@ import type { VoiceActivity } from './voiceActivity';
 
 /** Leaves room under the limit of 5 s for one level interval and the cut itself. */
 const MAX_CHUNK_MS = 4750;
-const PAUSE_MS = 200;
+/** About 200 ms of silence, of which the last loud level's interval hides up to 35 ms. */
+const PAUSE_MS = 170;
 /** From this duration on a gap between words is enough, to avoid a cut inside a word. */
 const LONG_CHUNK_MS = 3800;
 const WORD_GAP_MS = 40;

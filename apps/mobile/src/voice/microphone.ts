@@ -1,13 +1,8 @@
 import type { RecordedChunk, Services } from '../services';
 import { shouldCutChunk } from './chunking';
+import { appendLevel, EMPTY_HISTORY, type LevelHistory } from './noiseFloor';
 import { runExclusive } from './runExclusive';
-import {
-  appendSample,
-  detectVoiceActivity,
-  getMeterLevel,
-  type LevelSample,
-  type Speech,
-} from './voiceActivity';
+import { detectVoiceActivity, getMeterLevel, type Speech } from './voiceActivity';
 
 export interface SpeechChunk extends RecordedChunk {
   speech: Speech;
@@ -37,7 +32,7 @@ interface MicrophoneOptions {
 }
 
 interface Recording {
-  samples: LevelSample[];
+  levels: LevelHistory;
   chunkStartedAt: number;
   speech: Speech | null;
 }
@@ -71,8 +66,8 @@ export function createMicrophone(options: MicrophoneOptions): Microphone {
     if (recording !== source) return;
     const time = clock.now();
     const previousPeakDb = source.speech?.peakDb;
-    source.samples = appendSample(source.samples, { time, levelDb });
-    const activity = detectVoiceActivity(source.samples, source.chunkStartedAt);
+    source.levels = appendLevel(source.levels, { time, levelDb });
+    const activity = detectVoiceActivity(source.levels, source.chunkStartedAt);
     source.speech = activity.speech;
     options.onLevel(getMeterLevel(levelDb));
     if (shouldCutChunk(time - source.chunkStartedAt, activity)) cutChunk(source);
@@ -80,7 +75,7 @@ export function createMicrophone(options: MicrophoneOptions): Microphone {
   }
 
   function open() {
-    const source: Recording = { samples: [], chunkStartedAt: clock.now(), speech: null };
+    const source: Recording = { levels: EMPTY_HISTORY, chunkStartedAt: clock.now(), speech: null };
     recording = source;
     runExclusive(recorder, () => {
       source.chunkStartedAt = clock.now();

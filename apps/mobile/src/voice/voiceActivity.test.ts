@@ -1,9 +1,5 @@
-import {
-  appendSample,
-  detectVoiceActivity,
-  getMeterLevel,
-  type LevelSample,
-} from './voiceActivity';
+import { appendLevel, EMPTY_HISTORY } from './noiseFloor';
+import { detectVoiceActivity, getMeterLevel } from './voiceActivity';
 
 const INTERVAL_MS = 50;
 const SYLLABLE_DB = [-18, -22, -40, -20];
@@ -15,12 +11,10 @@ const repeatLevels = (levelsDb: number[], durationMs: number) =>
   );
 
 function detectInLevels(levelsDb: number[], since = 0) {
-  const samples = levelsDb.reduce<LevelSample[]>(
-    (history, levelDb, index) =>
-      appendSample(history, { time: (index + 1) * INTERVAL_MS, levelDb }),
-    []
-  );
-  return detectVoiceActivity(samples, since);
+  const history = levelsDb
+    .map((levelDb, index) => ({ time: (index + 1) * INTERVAL_MS, levelDb }))
+    .reduce(appendLevel, EMPTY_HISTORY);
+  return detectVoiceActivity(history, since);
 }
 
 test('speech in a quiet room is found with its start, end and peak', () => {
@@ -44,6 +38,28 @@ test('speech is still found after 20 s without a pause', () => {
   expect(detectInLevels(repeatLevels(SYLLABLE_DB, 20_000), 19_000).speech).not.toBeNull();
 });
 
+test('loud speech that a peak meter shows as nearly steady is still speech', () => {
+  const levelsDb = [...repeatLevels([-60], 500), ...repeatLevels([-8, -10, -13, -9], 10_000)];
+
+  expect(detectInLevels(levelsDb, 8000)).toMatchObject({ speech: { peakDb: -8 }, silenceMs: 0 });
+});
+
+test('soft syllables of fluent speech are no pause, and the silence after it is', () => {
+  const levelsDb = [
+    ...repeatLevels([-60], 500),
+    ...repeatLevels([-25, -36, -36, -36, -36, -24], 9000),
+  ];
+
+  expect(detectInLevels([...levelsDb, ...repeatLevels([-36], 300)]).silenceMs).toBe(0);
+  expect(detectInLevels([...levelsDb, ...repeatLevels([-60], 300)]).silenceMs).toBe(300);
+});
+
+test('the digital silence of a starting recorder is not the noise floor', () => {
+  const levelsDb = [...repeatLevels([-100], 300), ...repeatLevels([-35], 500)];
+
+  expect(detectInLevels(levelsDb).speech).toBeNull();
+});
+
 test('a steady loud background is the noise floor', () => {
   expect(detectInLevels(repeatLevels([-28, -25, -30, -26], 2000)).speech).toBeNull();
 });
@@ -65,7 +81,7 @@ test('separate clicks are not speech', () => {
 });
 
 test('faint noise after digital silence is not speech', () => {
-  const levelsDb = [...repeatLevels([-160], 1000), ...repeatLevels([-55], 500)];
+  const levelsDb = [-55, ...repeatLevels([-160], 1000), ...repeatLevels([-55], 500)];
 
   expect(detectInLevels(levelsDb).speech).toBeNull();
 });

@@ -1,7 +1,4 @@
-export interface LevelSample {
-  time: number;
-  levelDb: number;
-}
+import { MIN_NOISE_FLOOR_DB, type LevelHistory } from './noiseFloor';
 
 export interface Speech {
   startedAt: number;
@@ -16,42 +13,24 @@ export interface VoiceActivity {
   silenceMs: number;
 }
 
-const HISTORY_MS = 6000;
-const NOISE_WINDOW_MS = 3000;
-/** Speech falls to the background level between words, so a low percentile ignores it. */
-const NOISE_PERCENTILE = 0.1;
-const MIN_NOISE_FLOOR_DB = -60;
 const SPEECH_MARGIN_DB = 10;
 /** A shorter sound is a click. */
 const MIN_SPEECH_MS = 80;
 /** A longer gap between samples is the recorder restarting, and not the duration of a sound. */
 const MAX_SAMPLE_MS = 60;
 
-export function appendSample(samples: readonly LevelSample[], sample: LevelSample): LevelSample[] {
-  return [...samples.filter(({ time }) => time > sample.time - HISTORY_MS), sample];
-}
-
-export function getNoiseFloorDb(samples: readonly LevelSample[]): number {
-  const now = samples.at(-1)?.time ?? 0;
-  const levelsDb = samples
-    .filter(({ time }) => time > now - NOISE_WINDOW_MS)
-    .map(({ levelDb }) => Math.max(levelDb, MIN_NOISE_FLOOR_DB))
-    .sort((a, b) => a - b);
-  return levelsDb[Math.floor(levelsDb.length * NOISE_PERCENTILE)] ?? MIN_NOISE_FLOOR_DB;
-}
-
 /**
  * Judges every sample after `since` against the present noise floor. Speech that began with the
  * recording is therefore found as soon as the first gap between words shows the floor.
  */
-export function detectVoiceActivity(samples: readonly LevelSample[], since: number): VoiceActivity {
-  const thresholdDb = getNoiseFloorDb(samples) + SPEECH_MARGIN_DB;
+export function detectVoiceActivity(history: LevelHistory, since: number): VoiceActivity {
+  const thresholdDb = history.noiseFloorDb + SPEECH_MARGIN_DB;
   let now = since;
   let soundMs = 0;
   let lastSoundAt = -Infinity;
   let peakDb = -Infinity;
   let startedAt: number | null = null;
-  for (const { time, levelDb } of samples.filter(sample => sample.time > since)) {
+  for (const { time, levelDb } of history.samples.filter(sample => sample.time > since)) {
     if (levelDb > thresholdDb) {
       soundMs += Math.min(time - now, MAX_SAMPLE_MS);
       lastSoundAt = time;

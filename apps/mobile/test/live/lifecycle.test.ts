@@ -189,6 +189,15 @@ describe('resources', () => {
     expect(listResources(device)).toEqual(RELEASED);
   });
 
+  test('a closed session cannot be resumed', async () => {
+    const device = await startPlaying();
+    await device.session.close();
+
+    await device.session.resume();
+
+    expect(await device.getServerHuddle()).toMatchObject({ status: 'paused' });
+  });
+
   test("the next session gets the microphone, and the previous session's last words", async () => {
     const device = await startListening({ openMic: true });
     void device.services.recorder.speak('Just before leaving.');

@@ -80,8 +80,7 @@ export function createConnection(options: ConnectionOptions): Connection {
 
   function beginOpening() {
     store.setPhase(OPENING);
-    const isCurrent = store.beginOperation();
-    return () => isCurrent() && !isClosed;
+    return store.beginOperation();
   }
 
   async function sendStop(action: 'end' | LocalPauseReason): Promise<boolean> {
@@ -106,6 +105,7 @@ export function createConnection(options: ConnectionOptions): Connection {
     getJoinedEpoch: () => joiner.getJoinedEpoch(),
 
     async load() {
+      if (isClosed) return;
       const isCurrent = beginOpening();
       try {
         const huddle = await fetchHuddle();
@@ -121,6 +121,7 @@ export function createConnection(options: ConnectionOptions): Connection {
     },
 
     async start(huddle) {
+      if (isClosed) return;
       const isCurrent = beginOpening();
       store.receiveHuddle(huddle);
       await options.prepare();
@@ -129,7 +130,7 @@ export function createConnection(options: ConnectionOptions): Connection {
 
     async resume(expectedEpoch) {
       const previousPhase = store.getState().phase;
-      if (previousPhase.name === 'active') return;
+      if (isClosed || previousPhase.name === 'active') return;
       const isCurrent = beginOpening();
       try {
         await options.prepare();
