@@ -16,7 +16,7 @@ export interface ClipLoader {
   prefetch(segments: readonly Segment[]): void;
   /** The caller owns a returned clip. */
   takeClip(segment: Segment): AudioClip | 'loading' | 'failed';
-  /** True from a failed load until the next successful one. */
+  /** True from a segment that had to go without audio until the next successful load. */
   isFailing(): boolean;
 }
 
@@ -44,7 +44,7 @@ export function createClipLoader({ liveApi, services, onChange }: ClipLoaderOpti
       return;
     }
     load.result = clip ?? 'failed';
-    isFailing = clip === null;
+    if (clip) isFailing = false;
     onChange();
   }
 
@@ -65,6 +65,8 @@ export function createClipLoader({ liveApi, services, onChange }: ClipLoaderOpti
     takeClip(segment) {
       const result = loads.get(getKey(segment))?.result ?? 'loading';
       if (typeof result === 'object') loads.delete(getKey(segment));
+      // A load also fails if the server has just discarded its turn, which then is never taken.
+      if (result === 'failed') isFailing = true;
       return result;
     },
     isFailing: () => isFailing,
