@@ -50,7 +50,7 @@ async function applyLayout(
 
 /** Saves the current state as screenshots/NAME.LAYOUT.THEME.png, and audits it with axe. */
 export async function capture(page: Page, name: string, layouts = selectedLayouts) {
-  const initialSize = page.viewportSize() ?? LAYOUTS[0];
+  const initialSize = page.viewportSize()!;
   for (const layout of layouts) {
     await applyLayout(page, layout);
     for (const theme of THEMES) {
