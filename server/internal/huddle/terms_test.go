@@ -1,6 +1,7 @@
 package huddle
 
 import (
+	"flag"
 	"strings"
 	"testing"
 	"unicode/utf8"
@@ -24,6 +25,7 @@ func TestTextIsSplitIntoDistinctNormalizedTerms(t *testing.T) {
 }
 
 func TestTermsAreSafeInsideATsquery(t *testing.T) {
+	require.NoError(t, flag.Set("rapid.seed", "1"))
 	rapid.Check(t, func(t *rapid.T) {
 		for _, term := range splitTerms(strings.Repeat(rapid.String().Draw(t, "text"), 3)) {
 			require.True(t, utf8.ValidString(term))

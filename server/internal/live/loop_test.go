@@ -32,12 +32,19 @@ func (f *fixture) waitForPendingTurns(device *fakeDevice, sequences ...int) {
 	f.waitUntil(func() bool { return maps.Equal(expected, device.listLatest()) })
 }
 
+// startStalled starts a huddle whose opening round waits before one segment until it is cancelled.
+func (f *fixture) startStalled(turnIndex, segmentIndex int) (ref huddle.Ref, device *fakeDevice, cancelled <-chan struct{}) {
+	stalled, cancelled := f.panel.stall(turnIndex, segmentIndex)
+	ref = f.create(f.newCreation())
+	device = f.join(ref)
+	<-stalled
+	return ref, device, cancelled
+}
+
 func TestEachSegmentIsEmittedAsItArrives(t *testing.T) {
 	f := newFixture(t, 30)
-	stalled, _ := f.panel.stall(0, 1)
 
-	device := f.join(f.create(f.newCreation()))
-	<-stalled
+	_, device, _ := f.startStalled(0, 1)
 
 	require.Equal(t, map[int]huddle.Progress{2: {Status: huddle.TurnPending, SegmentCount: 1}}, device.listLatest())
 }
@@ -64,10 +71,7 @@ func TestNewSocketGetsThePendingTurnsWithoutAModelCall(t *testing.T) {
 
 func TestLoopThatMovesInMidRoundKeepsWhatWasEmittedAndFinishesTheRound(t *testing.T) {
 	f := newFixture(t, 30)
-	stalled, cancelled := f.panel.stall(1, 1)
-	ref := f.create(f.newCreation())
-	f.join(ref)
-	<-stalled
+	ref, _, cancelled := f.startStalled(1, 1)
 
 	other := f.startInstance()
 	other.join(ref)
@@ -81,10 +85,7 @@ func TestLoopThatMovesInMidRoundKeepsWhatWasEmittedAndFinishesTheRound(t *testin
 
 func TestLoopThatMovesBeforeATurnsFirstSegmentGeneratesThatTurnAgain(t *testing.T) {
 	f := newFixture(t, 30)
-	stalled, _ := f.panel.stall(2, 0)
-	ref := f.create(f.newCreation())
-	device := f.join(ref)
-	<-stalled
+	ref, device, _ := f.startStalled(2, 0)
 	device.disconnect()
 
 	f.waitForPendingTurns(f.join(ref), 2, 3, 5)
@@ -92,10 +93,7 @@ func TestLoopThatMovesBeforeATurnsFirstSegmentGeneratesThatTurnAgain(t *testing.
 
 func TestSecondJoinOfOneSocketDoesNotCutTheTurn(t *testing.T) {
 	f := newFixture(t, 30)
-	stalled, _ := f.panel.stall(0, 1)
-	ref := f.create(f.newCreation())
-	device := f.join(ref)
-	<-stalled
+	ref, device, _ := f.startStalled(0, 1)
 	emittedCount := len(device.turns.list())
 
 	run, err := f.JoinHuddle(f.ctx, ref, 1, device)
@@ -122,14 +120,26 @@ func TestWhatWasPlayedOfflineIsStoredByTheResume(t *testing.T) {
 
 func TestPauseCancelsTheModelCallAndEmitsTheDiscards(t *testing.T) {
 	f := newFixture(t, 30)
-	stalled, cancelled := f.panel.stall(1, 1)
-	ref := f.create(f.newCreation())
-	device := f.join(ref)
-	<-stalled
+	ref, device, cancelled := f.startStalled(1, 1)
 
 	f.pause(ref)
 
 	<-cancelled
 	require.Equal(t, huddle.PausedByUser, f.waitForPause(device))
 	require.Empty(t, device.listLatest())
+}
+
+func TestPlayedTextOfAnActiveHuddleIsFoundBySearch(t *testing.T) {
+	f := newFixture(t, 30)
+	ref, _ := f.start()
+	countMatches := func() int {
+		found, err := f.ListHuddles(f.ctx, f.userID, "builder1", "")
+		require.NoError(t, err)
+		return len(found.Items)
+	}
+	require.Zero(t, countMatches())
+
+	f.play(ref, f.listTurns(ref)[2], 2)
+
+	require.Equal(t, 1, countMatches())
 }

@@ -105,10 +105,7 @@ func TestTurnIDThatIsTakenIsAConflictAndDiscardsNothing(t *testing.T) {
 
 func TestInterruptCancelsTheModelCall(t *testing.T) {
 	f := newFixture(t, 30)
-	stalled, cancelled := f.panel.stall(1, 1)
-	ref := f.create(f.newCreation())
-	f.join(ref)
-	<-stalled
+	ref, _, cancelled := f.startStalled(1, 1)
 
 	require.NoError(t, f.InterruptTurn(f.ctx, ref, f.newPlayback(ref, f.listTurns(ref)[1], 1)))
 
