@@ -1,4 +1,7 @@
 import type { Page } from '@playwright/test';
+import { limits } from '@quintet/contracts';
+import sharp from 'sharp';
+import { attachFiles, listAttachments } from './support/attachments';
 import { expect, test } from './support/fixtures';
 import { getButton, startHuddle } from './support/live';
 
@@ -53,6 +56,19 @@ test.describe('in a huddle', () => {
     await getButton(page, 'Pause').click();
 
     await expect(page.locator('body')).toHaveAttribute('data-wake-lock-count', '0');
+  });
+
+  test('a photo above the size limit is compressed and accepted', async ({ account, page }) => {
+    const pixels = { width: 3000, height: 2000, channels: 3, background: 'teal' } as const;
+    const buffer = await sharp({ create: pixels }).png({ compressionLevel: 0 }).toBuffer();
+    expect(buffer.length).toBeGreaterThan(limits.ImageSize.maximum);
+    const huddleId = await startHuddle(page);
+
+    await attachFiles(page, { name: 'Wall.png', mimeType: 'image/png', buffer });
+
+    await expect
+      .poll(() => listAttachments(account, huddleId))
+      .toMatchObject([{ fileName: 'Wall.jpg', mimeType: 'image/jpeg' }]);
   });
 
   test('unplugging the microphone pauses the huddle', async ({ page }) => {
