@@ -20,7 +20,8 @@ const STATUS_ACCEPTED = 202;
 export type LiveApi = ReturnType<typeof createLiveApi>;
 
 /** The requests of a live huddle. They bypass the query cache, which socket events keep current. */
-export function createLiveApi({ clientId, http, socket, getRemoteFile }: ApiClient, id: string) {
+export function createLiveApi(api: ApiClient, id: string) {
+  const { clientId, http, socket } = api;
   const path = `/huddles/${encodeURIComponent(id)}`;
 
   async function post<Result>(route: string, body: object): Promise<Result> {
@@ -53,7 +54,7 @@ export function createLiveApi({ clientId, http, socket, getRemoteFile }: ApiClie
     },
 
     getSegmentAudio: (turnId: string, segmentIndex: number) =>
-      getRemoteFile(`${path}/turns/${turnId}/audio?segment=${segmentIndex}`),
+      api.getRemoteFile(`${path}/turns/${turnId}/audio?segment=${segmentIndex}`),
 
     joinHuddle: (epoch: number) =>
       new Promise<void>((resolve, reject) => {

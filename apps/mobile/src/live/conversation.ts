@@ -126,6 +126,7 @@ export function createConversation(options: ConversationOptions) {
       const isPausedByUser = phase.name === 'paused' && phase.reason === 'user';
       if (!isPausedByUser || !getPreferences().isCarMode) resumeListener.stop();
       input.update(phase.name === 'active');
+      if (phase.name === 'failed' && phase.code === 'not_found') outbox.clear();
       delivery.update(connection.getJoinedEpoch());
     },
 

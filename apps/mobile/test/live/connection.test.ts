@@ -1,4 +1,5 @@
 import { watchPendingStops } from '../../src/live/connection/pendingStops';
+import { getElapsedSeconds } from '../../src/live/elapsedTime';
 import { setUpDevices } from './setUpDevices';
 import { TOPIC, type TestDevice } from './testDevice';
 
@@ -77,6 +78,17 @@ describe('a stop made offline', () => {
     await waitForServerStatus(device, 'paused');
 
     expect(await device.getServerHuddle()).toMatchObject({ pauseReason: 'user' });
+  });
+
+  test('the elapsed time stops where it was', async () => {
+    const device = await startListening();
+    await device.disconnect();
+    await device.clock.advance(40_000);
+    const elapsedSeconds = getElapsedSeconds(device.state, device.clock.now());
+
+    await device.session.pause();
+
+    expect(getElapsedSeconds(device.state, device.clock.now() + 5000)).toBe(elapsedSeconds);
   });
 
   test('End reports failure, and reaches the server after a restart', async () => {

@@ -1,3 +1,4 @@
+import { watchDeletedHuddles } from '../../src/live/outbox/outbox';
 import { setUpDevices } from './setUpDevices';
 import { TOPIC, type TestDevice } from './testDevice';
 
@@ -189,5 +190,37 @@ describe('a queued turn', () => {
     await device.session.resume();
     await device.finishRound();
     expect(device.userTexts).toEqual([TOPIC, 'Worth a credit']);
+  });
+});
+
+describe('deleting the huddle removes its unsent recording', () => {
+  async function recordUnsentChunk() {
+    const device = await startListening();
+    await server.setFaults([{ ...CHUNK_ROUTE, status: 503 }]);
+    await device.sayWithButton('Private');
+    return device;
+  }
+
+  async function deleteHuddle(device: TestDevice) {
+    await server.request('DELETE', `/huddles/${device.huddleId}`, { token: device.token });
+    await device.waitUntil(() => device.services.files.fileCount === 0);
+  }
+
+  test('while the huddle is open', async () => {
+    const device = await recordUnsentChunk();
+
+    await deleteHuddle(device);
+
+    expect(device.services.storage.items.size).toBe(0);
+  });
+
+  test('after it was closed', async () => {
+    const device = await recordUnsentChunk();
+    await device.session.close();
+    watchDeletedHuddles(device.api, device.services);
+
+    await deleteHuddle(device);
+
+    expect(device.services.storage.items.size).toBe(0);
   });
 });

@@ -228,8 +228,9 @@ describe('text-only mode', () => {
 
     await server.setFailures({});
     device.session.continueRound();
-    await device.advanceUntil(() => device.services.player.isPlaying);
+    await device.waitUntilPlaying();
 
+    expect(device.services.player.startedUrls).toEqual([expect.stringMatching(/segment=0$/)]);
     expect(device.state.isVoiceAudible).toBe(true);
   });
 });

@@ -1,5 +1,6 @@
 import type { Huddle } from '@quintet/contracts';
 import type { Clock } from '../../services';
+import { getElapsedSeconds } from '../elapsedTime';
 import type { LivePhase, LiveState } from '../liveState';
 import { getPhaseAfterStatus, OPENING } from './phase';
 
@@ -38,7 +39,15 @@ export function createConnectionStore(
 
   return {
     getState: () => state,
-    setPhase: phase => setState({ phase }),
+    setPhase(phase) {
+      const { huddle } = state;
+      if (!huddle || state.phase.name !== 'active' || phase.name === 'active')
+        return setState({ phase });
+      // The timer stops where it is, and not at the server's last value from up to a minute ago.
+      const now = clock.now();
+      const secondsUsed = getElapsedSeconds(state, now);
+      setState({ phase, huddle: { ...huddle, secondsUsed }, huddleReceivedAt: now });
+    },
     setEnding: isEnding => setState({ isEnding }),
     receiveHuddle(huddle) {
       if (state.huddle && huddle.version < state.huddle.version) return;

@@ -1,5 +1,7 @@
+import type { Huddle } from '@quintet/contracts';
 import { v4 as createUuid } from 'uuid';
-import type { Services } from '../../services';
+import type { ApiClient } from '../../api/apiClient';
+import type { KeyValueStorage, Services } from '../../services';
 import { runExclusive } from '../../voice/runExclusive';
 import {
   createEmptyOutbox,
@@ -26,6 +28,7 @@ export interface Outbox {
   /** The epoch in which the content was meant to be sent. Null if any epoch will do. */
   getEpoch(): number | null;
   setEpoch(epoch: number | null): void;
+  clear(): void;
   waitUntilSaved(): Promise<void>;
 }
 
@@ -38,10 +41,37 @@ interface OutboxOptions {
 
 const listFiles = (state: OutboxState) => listUntranscribedChunks(state).map(chunk => chunk.file);
 
+const getStorageKey = (huddleId: string) => `outbox.${huddleId}`;
+
+async function readRecord(storage: KeyValueStorage, key: string): Promise<OutboxRecord | null> {
+  return JSON.parse((await storage.getItem(key)) ?? 'null') as OutboxRecord | null;
+}
+
+/** Removes the unsent words and recordings of each huddle that is deleted, on any device. */
+export function watchDeletedHuddles(
+  { socket }: ApiClient,
+  { files, storage }: OutboxOptions['services']
+): () => void {
+  async function removeOutbox(key: string) {
+    const record = await readRecord(storage, key);
+    if (!record) return;
+    await storage.removeItem(key);
+    await Promise.all(listFiles(record.state).map(file => files.remove(file)));
+  }
+  function handleStatus({ id, deletedAt }: Huddle) {
+    if (deletedAt)
+      runExclusive(storage, () => removeOutbox(getStorageKey(id))).catch(() => undefined);
+  }
+  socket.on('status', handleStatus);
+  return () => {
+    socket.off('status', handleStatus);
+  };
+}
+
 /** Keeps one huddle's outbox in memory, and a copy in storage that survives a restart. */
 export function createOutbox({ huddleId, clientId, services, onChange }: OutboxOptions): Outbox {
   const { files, storage } = services;
-  const key = `outbox.${huddleId}`;
+  const key = getStorageKey(huddleId);
   let state = createEmptyOutbox(createUuid());
   let epoch: number | null = null;
   let isStored = false;
@@ -60,26 +90,30 @@ export function createOutbox({ huddleId, clientId, services, onChange }: OutboxO
 
   /** Resolves to the record if it is another client's, and forgets what that client took over. */
   async function readForeignRecord(): Promise<OutboxRecord | null> {
-    const json = await storage.getItem(key);
-    const record = json === null ? null : (JSON.parse(json) as OutboxRecord);
+    const record = await readRecord(storage, key);
     if (isStored && record?.clientId === clientId) return null;
     if (isStored) state = createEmptyOutbox(createUuid());
     isStored = false;
     return record;
   }
 
+  function apply(transition: (state: OutboxState) => OutboxState) {
+    const previousState = state;
+    state = transition(state);
+    if (state === previousState) return;
+    const keptUris = listFiles(state).map(file => file.uri);
+    const unusedFiles = listFiles(previousState).filter(file => !keptUris.includes(file.uri));
+    if (!isOutboxEmpty(state) || !isOutboxEmpty(previousState)) {
+      void runStorageTask(save).then(() => unusedFiles.forEach(file => void files.remove(file)));
+    }
+    onChange();
+  }
+
   return {
     getState: () => state,
-    apply(transition) {
-      const previousState = state;
-      state = transition(state);
-      if (state === previousState) return;
-      const keptUris = listFiles(state).map(file => file.uri);
-      const unusedFiles = listFiles(previousState).filter(file => !keptUris.includes(file.uri));
-      if (!isOutboxEmpty(state) || !isOutboxEmpty(previousState)) {
-        void runStorageTask(save).then(() => unusedFiles.forEach(file => void files.remove(file)));
-      }
-      onChange();
+    apply,
+    clear() {
+      if (!isOutboxEmpty(state)) apply(() => createEmptyOutbox(createUuid()));
     },
     async claim() {
       await runStorageTask(async () => {

@@ -5,6 +5,8 @@ import type { Segment } from './playbackQueue';
 
 const PREFETCH_SEGMENT_COUNT = 3;
 const LOAD_TIMEOUT_MS = 8000;
+/** While the voice service fails, text does not wait long for audio that is unlikely to arrive. */
+const FAILING_LOAD_TIMEOUT_MS = 3000;
 
 interface Load {
   controller: AbortController;
@@ -36,7 +38,8 @@ export function createClipLoader({ liveApi, services, onChange }: ClipLoaderOpti
     const load: Load = { controller: new AbortController(), result: 'loading' };
     loads.set(getKey(segment), load);
     const source = liveApi.getSegmentAudio(segment.turnId, segment.index);
-    const clip = await runWithTimeout(services.clock, LOAD_TIMEOUT_MS, load.controller, signal =>
+    const timeoutMs = isFailing ? FAILING_LOAD_TIMEOUT_MS : LOAD_TIMEOUT_MS;
+    const clip = await runWithTimeout(services.clock, timeoutMs, load.controller, signal =>
       services.player.load(source, signal)
     ).catch(() => null);
     if (loads.get(getKey(segment)) !== load) {

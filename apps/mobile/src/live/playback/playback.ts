@@ -74,8 +74,7 @@ export function createPlayback(options: PlaybackOptions): Playback {
     const [segment] = listUpcomingSegments(queue);
     if (!segment) return;
     const audio = hasVoice ? loader.takeClip(segment) : 'failed';
-    // While the voice service fails, text does not wait for audio that is unlikely to arrive.
-    if (audio === 'loading' && !loader.isFailing()) return;
+    if (audio === 'loading') return;
     const clip = typeof audio === 'object' ? audio : createTextClip(services.clock, segment.text);
     const position = { turnId: segment.turnId, segmentCount: segment.index + 1 };
     queue = startSegment(queue);
