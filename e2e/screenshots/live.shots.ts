@@ -166,6 +166,10 @@ test('Live Huddle without data', async ({ account, page, server }) => {
   await capture(page, 'live-error');
 
   await server.setFaults([{ path: `^/huddles/${id}`, hang: true }]);
+  // The capture outlasts the request's timeout.
+  await page.evaluate(() =>
+    Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} })
+  );
   await getButton(page, 'Try again').click();
   await capture(page, 'live-loading');
 });

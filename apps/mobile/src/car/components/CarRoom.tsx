@@ -24,9 +24,10 @@ function PausedHuddle({ phase, endCommand }: { phase: PausedPhase; endCommand: E
   const session = useLiveSession();
   const { icon, color, title, ...notice } = usePauseNotice(phase);
   const isListeningForResume = useLiveState(state => state.isListeningForResume);
-  const failure = endCommand.hasFailed || !notice.isOnline ? 'network' : notice.failure;
+  const failure = notice.isOnline ? notice.failure : 'network';
 
   function getMessage() {
+    if (endCommand.hasFailed) return t('live.endPending');
     if (failure) return t(`errors.${failure}`);
     if (notice.needsCredits) return t('car.outOfCredits');
     return isListeningForResume ? t('car.sayResume') : undefined;

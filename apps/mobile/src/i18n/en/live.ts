@@ -44,6 +44,7 @@ export const live = {
   resumeHere: 'Resume here',
   end: 'End',
   endAndReview: 'End and see perspectives',
+  endPending: 'Can’t reach Quintet. The huddle ends as soon as the connection is back.',
   getCredits: 'Get credits',
   creditsLeft_one: '{{count}} credit left',
   creditsLeft_other: '{{count}} credits left',

@@ -19,12 +19,20 @@ export function PausePanel({ phase, endCommand, isCompact }: PausePanelProps) {
   const navigation = useNavigation();
   const session = useLiveSession();
   const notice = usePauseNotice(phase);
-  const failure = endCommand.hasFailed ? 'network' : notice.failure;
   useScreenAnnouncement(notice.title);
 
   function resumeHuddle() {
     endCommand.clearFailure();
     void session.resume();
+  }
+
+  function renderObstacle() {
+    if (endCommand.hasFailed)
+      return <Banner tone="warning" icon="wifi-off" message={t('live.endPending')} />;
+    if (notice.failure) return <Banner tone="danger" message={t(`errors.${notice.failure}`)} />;
+    return (
+      !notice.isOnline && <Banner tone="warning" icon="wifi-off" message={t('common.offline')} />
+    );
   }
 
   return (
@@ -37,10 +45,7 @@ export function PausePanel({ phase, endCommand, isCompact }: PausePanelProps) {
           message={notice.message}
         />
       </View>
-      {failure && <Banner tone="danger" message={t(`errors.${failure}`)} />}
-      {!failure && !notice.isOnline && (
-        <Banner tone="warning" icon="wifi-off" message={t('common.offline')} />
-      )}
+      {renderObstacle()}
       {notice.needsCredits ? (
         <Button label={t('live.getCredits')} onPress={() => navigation.navigate('GetCredits')} />
       ) : (

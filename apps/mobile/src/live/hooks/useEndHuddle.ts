@@ -3,7 +3,7 @@ import { useLiveSession } from './useLiveState';
 
 export interface EndCommand {
   endHuddle: () => void;
-  /** The server could not be reached, so the huddle stays paused. */
+  /** The server could not be reached, so the huddle is paused until the End is delivered. */
   hasFailed: boolean;
   clearFailure: () => void;
 }
