@@ -33,7 +33,7 @@ func (s *Service) newChange(tx pgx.Tx, account *credit.Account, locked huddle.Hu
 }
 
 // runTransaction commits also if run refuses the command with an apperror: what metering did before
-// the refusal must stay. A command therefore refuses before it makes any change of its own.
+// the refusal must stay. A command therefore refuses before any change that depends on its success.
 func (s *Service) runTransaction(ctx context.Context, run func(tx pgx.Tx) error) error {
 	var refusal error
 	err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {

@@ -150,9 +150,19 @@ func TestResumeAfterACrashDoesNotChargeTheDowntime(t *testing.T) {
 
 func TestWaitingForTheModelToLoadIsNotCharged(t *testing.T) {
 	f := newFixture(t, 30)
-	f.panel.load = func() { f.clock.advance(30 * time.Second) }
+	loading, loaded := make(chan struct{}), make(chan struct{})
+	f.panel.load = func() {
+		close(loading)
+		<-loaded
+	}
+	ref := f.create(f.newCreation())
+	f.join(ref)
+	<-loading
 
-	ref, _ := f.start()
+	f.advance(30 * time.Second)
+	f.waitUntil(func() bool { return f.getSecondsUsed(ref) == 0 })
+	close(loaded)
+	f.waitForRound(ref)
 	f.advance(40 * time.Second)
 
 	require.Equal(t, 40, f.getSecondsUsed(ref))

@@ -1,6 +1,7 @@
 package live
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -19,7 +20,7 @@ import (
 const (
 	// maxAttemptCount applies to failures other than the model's, which panel has retried already.
 	maxAttemptCount = 3
-	// minLoadTime tells a model that was loading from a warm one.
+	// A model that is ready within minLoadTime was warm, which costs no write.
 	minLoadTime = 100 * time.Millisecond
 )
 
@@ -124,22 +125,24 @@ func (g *roundGenerator) waitForModel(ctx context.Context) error {
 	meteredSince := service.clock.Now()
 	result := make(chan error, 1)
 	go func() { result <- service.panel.WaitUntilReady(ctx) }()
-	for isWaiting := true; ; {
+	select {
+	case err := <-result:
+		return err
+	case <-time.After(minLoadTime):
+	}
+	for {
 		var loadErr error
+		var isDone bool
 		select {
 		case loadErr = <-result:
-			isWaiting = false
+			isDone = true
 		case <-time.After(meterInterval):
 		}
-		if now := service.clock.Now(); now.Sub(meteredSince) >= minLoadTime {
-			if err := g.excludeTime(ctx, now.Sub(meteredSince)); err != nil {
-				return err
-			}
-			meteredSince = now
+		now := service.clock.Now()
+		if err := g.excludeTime(ctx, now.Sub(meteredSince)); err != nil || isDone {
+			return cmp.Or(err, loadErr)
 		}
-		if !isWaiting {
-			return loadErr
-		}
+		meteredSince = now
 	}
 }
 

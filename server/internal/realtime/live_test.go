@@ -47,6 +47,7 @@ func TestOnlyThePlayedPartOfAnInterruptedRoundIsStoredAndSentToTheModel(t *testi
 
 func TestConnectedHuddleIsChargedWhenTheClockAdvances(t *testing.T) {
 	f := newFixture(t)
+	f.device.WaitForRound(0)
 
 	f.server.Clock.Advance(2*time.Minute + time.Second)
 
@@ -56,6 +57,7 @@ func TestConnectedHuddleIsChargedWhenTheClockAdvances(t *testing.T) {
 
 func TestDeviceIsToldWhenTheCreditsRunOut(t *testing.T) {
 	f := newFixture(t)
+	f.device.WaitForRound(0)
 
 	f.server.Clock.Advance(31 * time.Minute)
 
