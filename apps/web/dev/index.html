@@ -9,7 +9,7 @@
     <meta name="description" content="Think out loud with five AI advisors." />
     <meta name="theme-color" media="(prefers-color-scheme: light)" content="#f4f7f9" />
     <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#101418" />
-    <link rel="icon" type="image/svg+xml" href="../../mobile/assets/icon.svg" />
+    <link rel="icon" type="image/svg+xml" />
     <title>Quintet</title>
   </head>
   <body>
