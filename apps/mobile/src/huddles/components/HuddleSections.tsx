@@ -29,6 +29,8 @@ import { TranscriptStatus } from './TranscriptStatus';
 type Tab = 'perspectives' | 'transcript' | 'files';
 
 const EARLIER_ROW_STEP = 10;
+/** Enough rows to fill a phone's screen. */
+const ROW_BATCH_SIZE = 8;
 const RENDERED_SCREEN_COUNT = 7;
 const SCROLL_INTERVAL_MS = 50;
 
@@ -123,6 +125,8 @@ export function HuddleSections({ huddle, transcript, onHeadingHiddenChange }: Hu
       renderItem={renderRow}
       renderSectionHeader={() => controls}
       stickySectionHeadersEnabled={!isLargeText}
+      initialNumToRender={ROW_BATCH_SIZE}
+      maxToRenderPerBatch={ROW_BATCH_SIZE}
       windowSize={RENDERED_SCREEN_COUNT}
       onScroll={scroll.onScroll}
       scrollEventThrottle={SCROLL_INTERVAL_MS}
