@@ -45,7 +45,8 @@ async function applyLayout(
 ) {
   await page.evaluate(value => (document.documentElement.style.fontSize = value), fontSize);
   await page.setViewportSize({ width, height });
-  await page.evaluate(() => window.dispatchEvent(new Event('resize')));
+  // The app rereads the font size on a resize, and two layouts have the same size.
+  await page.evaluate(() => window.visualViewport?.dispatchEvent(new Event('resize')));
 }
 
 /** Saves the current state as screenshots/NAME.LAYOUT.THEME.png, and audits it with axe. */
