@@ -45,7 +45,6 @@ export const lightColors: Colors = {
 /** The same in both themes, because the drawing is exported as an image. */
 export const whiteboardColors = {
   paper: '#FFFFFF',
-  grid: '#D5DEE4',
   black: '#101418',
   blue: '#0369A1',
   red: '#DC2626',
