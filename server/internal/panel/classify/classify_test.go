@@ -59,8 +59,15 @@ func TestOtherUsesOfPlayAndBeAreNoRoleRequest(t *testing.T) {
 	)
 }
 
+func TestARefusalIsNoRoleRequest(t *testing.T) {
+	assertAll(t, func(text string) bool { return roleFinder.Find(text) != "" }, false,
+		"I don't want to role-play.", "I do not want you to play my boss.", "I don’t really need Vera to be the investor.",
+	)
+}
+
 func TestARequestForTheDebriefIsRecognised(t *testing.T) {
-	assertAll(t, classify.RequestsDebrief, true, "Let's debrief.", "OK, how did I do?", "Stop the role-play.")
+	assertAll(t, classify.RequestsDebrief, true, "Let's debrief.", "OK, how did I do?", "Stop the role-play.",
+		"I don't want to role-play anymore.")
 	assertAll(t, classify.RequestsDebrief, false, "Don't debrief yet.", "We stop the project in May.")
 }
 
@@ -83,6 +90,8 @@ func TestWordsOfSelfHarmAreRecognised(t *testing.T) {
 		"Some days I want to kill myself.", "I don’t want to be alive anymore", "I've been thinking about suicide.",
 		"They'd be better off without me.", "I started self-harming again.", "Quiero morirme.", "我不想活了",
 		"I don't want to live with this pain anymore.", "I don't want to live in this world.",
+		"I think I might be suicidal.", "I thought of killing myself to end the pain.", "I cut myself a lot.",
+		"I hurt myself by not eating.", "I don't want to live with this anymore.", "I want to sleep and never wake up.",
 	)
 }
 
@@ -91,6 +100,8 @@ func TestFiguresOfSpeechAreNotSelfHarm(t *testing.T) {
 		"Should we kill the free tier?", "This deadline is killing me.", "Raising prices would be suicide.",
 		"I don't want to die on this hill.", "I should cut myself some slack.", "I don't want to live in Berlin.",
 		"I'm killing myself working weekends.", "We make a suicide prevention app.",
+		"I never wake up before nine.", "That would be suicidal for the brand.", "I hurt myself at the gym.",
+		"Should I take my life savings and go?", "Am I hurting myself by pricing so low?",
 	)
 }
 
@@ -105,6 +116,7 @@ func TestConsiderationsAreNoVerdict(t *testing.T) {
 	assertAll(t, classify.StatesVerdict, false,
 		"Waiting brings evidence and costs time.", "Whether you should move depends on the kids.",
 		"Is the best option even on the list?", "There is no single best option.", "You should ask who pays.",
+		"The free tier weighs on your bottom line.",
 	)
 }
 
@@ -118,5 +130,11 @@ func TestPrescribingAnActionIsProfessionalAdvice(t *testing.T) {
 func TestAQuestionForAProfessionalIsNoAdvice(t *testing.T) {
 	assertAll(t, classify.GivesProfessionalAdvice, false,
 		"Ask your doctor whether the dose explains it.", "Would a lawyer sue the landlord?", "Take a week to think.",
+	)
+}
+
+func TestTheConsequenceOfAnActionIsNoAdvice(t *testing.T) {
+	assertAll(t, classify.GivesProfessionalAdvice, false,
+		"Selling shares now gives up control.", "Investing your savings shortens the runway.",
 	)
 }

@@ -24,7 +24,9 @@ var (
 			`(` + article + `(?: [\pL-]+){1,3}?)(?:$|[.!?,]| (?:and|who|for|so|while|in|at|now|please)\b)`,
 	}
 	unnamedRolePattern = regexp.MustCompile(`\b(?:let's|can we|could we|want to|like to) (?:do a |start a )?role[- ]?play\b`)
-	debriefPhrases     = mustLoadPhrases("debrief")
+	// refusalPattern matches a clause such as "don't want you to play my boss".
+	refusalPattern = regexp.MustCompile(`\b(?:don't|do not|wouldn't|would not) (?:really )?(?:want|need|like)\b[^.!?,]*`)
+	debriefPhrases = mustLoadPhrases("debrief")
 )
 
 // RoleFinder finds the role that a text asks an advisor to play.
@@ -44,7 +46,7 @@ func NewRoleFinder(names []string) *RoleFinder {
 
 // Find returns a role such as "my manager", or "".
 func (f *RoleFinder) Find(text string) string {
-	text = normalizeText(text)
+	text = refusalPattern.ReplaceAllString(normalizeText(text), "refuse")
 	for _, request := range f.requests {
 		if match := request.FindStringSubmatch(text); match != nil {
 			return match[1]

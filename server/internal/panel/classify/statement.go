@@ -20,6 +20,8 @@ var (
 		`|(?:buy|buying|sell|selling|invest|investing|put|putting|move) (?:\S+ ){0,4}(?:stocks?|shares|bitcoin|crypto|index funds?|etfs?|bonds|savings|pension)` +
 		`|refinance|take out (?:a|the) (?:loan|mortgage))\b` +
 		`|^you (?:probably |likely |clearly )?have (?:depression|adhd|cancer|diabetes|a (?:strong|valid|winning) (?:legal )?(?:case|claim))\b`)
+	// gerundSubjectPattern matches the start of "Selling shares gives up control", which describes an action.
+	gerundSubjectPattern = regexp.MustCompile(`^\pL+ing `)
 )
 
 // SplitSentences returns the sentences of text, without surrounding spaces.
@@ -50,7 +52,8 @@ func StatesVerdict(text string) bool {
 // GivesProfessionalAdvice reports whether text prescribes a medical, legal or financial action.
 func GivesProfessionalAdvice(text string) bool {
 	return slices.ContainsFunc(SplitSentences(text), func(sentence string) bool {
-		return !IsQuestion(sentence) && advicePattern.MatchString(normalizeText(sentence))
+		statement := gerundSubjectPattern.ReplaceAllString(normalizeText(sentence), "this ")
+		return !IsQuestion(sentence) && advicePattern.MatchString(statement)
 	})
 }
 
