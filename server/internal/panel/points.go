@@ -27,6 +27,8 @@ var (
 	// pointPrefixPattern matches what is left before the text once the heading and the citations are removed.
 	pointPrefixPattern = regexp.MustCompile(`^(?:[\s*:,.)–-]|(?:and|vs)\b|\d+[.:)]\s)*`)
 	numberPattern      = regexp.MustCompile(`\d+`)
+	// clauseBreakPattern separates the two sides of a disagreement.
+	clauseBreakPattern = regexp.MustCompile(`[.;] |,? (?:while|whereas|but|yet) `)
 )
 
 // Point is a disagreement or an open question, with the advisor turns that it comes from.
@@ -73,7 +75,7 @@ func parsePoints(reply string, statements []huddle.Turn) (disagreements, openQue
 		text := pointPrefixPattern.ReplaceAllString(citationPattern.ReplaceAllString(line, ""), "")
 		point := Point{Text: spoken.Clean(text, spoken.Options{MaxWordCount: maxPointWordCount})}
 		cited := findCitedTurns(line, statements)
-		if len(cited) == 0 || point.Text == "" || isForbidden(point.Text) {
+		if len(cited) == 0 || point.Text == "" || isForbiddenPoint(point.Text) {
 			continue
 		}
 		if isDisagreement && len(cited) == 1 {
@@ -93,6 +95,24 @@ func parsePoints(reply string, statements []huddle.Turn) (disagreements, openQue
 		}
 	}
 	return disagreements, openQuestions
+}
+
+// isForbiddenPoint allows a recommendation that is one advisor's side against another's, as in
+// "Vera thinks you should wait, while Theo thinks you should ship".
+func isForbiddenPoint(text string) bool {
+	sideCount := 0
+	var otherClauses []string
+	for _, clause := range clauseBreakPattern.Split(text, -1) {
+		if slices.ContainsFunc(advisors[:], func(advisor Advisor) bool { return strings.Contains(clause, advisor.Name) }) {
+			sideCount++
+		} else {
+			otherClauses = append(otherClauses, clause)
+		}
+	}
+	if sideCount < 2 {
+		return isForbidden(text)
+	}
+	return classify.GivesProfessionalAdvice(text) || slices.ContainsFunc(otherClauses, classify.StatesVerdict)
 }
 
 func findCitedTurns(line string, statements []huddle.Turn) []huddle.Turn {

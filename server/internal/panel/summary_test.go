@@ -107,6 +107,16 @@ func TestADisagreementNeedsTwoRealAdvisorsAndNoVerdict(t *testing.T) {
 	require.Empty(t, newDebateFixture(t).writePoints(t, reply).Disagreements)
 }
 
+func TestADisagreementMayNameEachAdvisorsRecommendation(t *testing.T) {
+	const sides = "Vera thinks you should wait, while Theo recommends shipping."
+	reply := "DISAGREEMENT [2] [3]: " + sides + "\nDISAGREEMENT [2] [3]: " + sides + " You should wait."
+
+	disagreements := newDebateFixture(t).writePoints(t, reply).Disagreements
+
+	require.Len(t, disagreements, 1)
+	require.Equal(t, sides, disagreements[0].Text)
+}
+
 func TestUnansweredQuestionsStandInIfTheModelListsNone(t *testing.T) {
 	perspectives := newDebateFixture(t).writePoints(t, "What a lively discussion!")
 
