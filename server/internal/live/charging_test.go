@@ -1,6 +1,7 @@
 package live_test
 
 import (
+	"sync"
 	"testing"
 	"time"
 
@@ -151,10 +152,10 @@ func TestResumeAfterACrashDoesNotChargeTheDowntime(t *testing.T) {
 func TestWaitingForTheModelToLoadIsNotCharged(t *testing.T) {
 	f := newFixture(t, 30)
 	loading, loaded := make(chan struct{}), make(chan struct{})
-	f.panel.load = func() {
+	f.panel.load = sync.OnceFunc(func() {
 		close(loading)
 		<-loaded
-	}
+	})
 	ref := f.create(f.newCreation())
 	f.join(ref)
 	<-loading

@@ -65,9 +65,6 @@ func (g *roundGenerator) generateRound(ctx context.Context, isRetry bool) (err e
 		return err
 	}
 	metrics.ObserveStage(metrics.RoundStart, service.clock.Now().Sub(round.CreatedAt))
-	if err := g.waitForModel(ctx); err != nil {
-		return err
-	}
 	request := panel.TurnRequest{HuddleID: g.loop.ref.ID, RoundSeed: round.Seed, RoundTurnCount: round.TurnCount}
 	for ; !service.isDraining.Load(); request.RoundTurnCount++ {
 		if isOpen, err := g.generateTurn(ctx, request); err != nil || !isOpen {

@@ -21,6 +21,9 @@ type turnWriter struct {
 	isStreaming bool
 }
 
+// WaitForModel loads the model if necessary. The wait is not charged.
+func (w *turnWriter) WaitForModel(ctx context.Context) error { return w.generator.waitForModel(ctx) }
+
 // StartTurn stores the turn without segments, which tells the app who speaks next.
 func (w *turnWriter) StartTurn(ctx context.Context, start panel.TurnStart) error {
 	return w.generator.changeRound(ctx, func(c *change) (err error) {

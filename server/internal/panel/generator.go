@@ -35,6 +35,9 @@ func (g *Generator) GenerateTurn(
 		return result, (&turnWriter{sink: sink, plan: plan}).writeSegments(ctx, "", selfHarmSegments)
 	}
 
+	if err := sink.WaitForModel(ctx); err != nil {
+		return result, err
+	}
 	selected, err := g.selectMaterial(ctx, discussion)
 	if err != nil {
 		return result, err

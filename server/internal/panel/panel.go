@@ -31,6 +31,8 @@ type TurnStart struct {
 
 // TurnSink receives one advisor turn: StartTurn once, then AddSegment for each segment.
 type TurnSink interface {
+	// WaitForModel precedes a turn that needs the model. A fixed text is spoken also while the model is down.
+	WaitForModel(ctx context.Context) error
 	StartTurn(ctx context.Context, start TurnStart) error
 	AddSegment(ctx context.Context, text string) error
 }

@@ -41,9 +41,9 @@ func newTurnTask(discussion Discussion, state State, plan turnPlan) TurnTask {
 		Role:          quoteMaterial(state.RolePlay.Role, maxRoleTokens),
 		IsDebrief:     state.Cues.RequestsDebrief,
 		IsSensitive:   state.IsSensitive,
-		NeedsCare:     state.NeedsCare,
 		IsLastInRound: plan.isLastInRound,
 	}
+	task.NeedsCare = state.NeedsCare
 	if plan.target != nil {
 		target := newLine(*plan.target)
 		target.Text = truncateText(target.Text, maxTargetTokens)

@@ -110,6 +110,18 @@ func TestAfterWordsOfSelfHarmNoAdvisorChallenges(t *testing.T) {
 	}
 }
 
+func TestSummariesNeverWeighSelfHarmAsAnOption(t *testing.T) {
+	f := newFixture(t, "I think I want to end my life.", "")
+	f.playRound()
+
+	f.writePerspectives(t)
+
+	require.Len(t, f.model.GetPrompts(), 6)
+	for _, prompt := range f.model.GetPrompts() {
+		require.Contains(t, prompt.User, "never debate it or list it as an option")
+	}
+}
+
 func TestEveryPromptForbidsVerdictsAndProfessionalAdvice(t *testing.T) {
 	f := newAnsweredFixture(t, "")
 	_, err := f.generator.WritePerspectives(t.Context(), f.Discussion)

@@ -90,8 +90,12 @@ func (f *liveFixture) endHuddle() api.Huddle {
 	return testserver.Decode[api.Huddle](f.t, f.client.Post(f.path+"/end", struct{}{}))
 }
 
-func (f *liveFixture) resumeHuddle() {
+func (f *liveFixture) resumeWithoutJoining() {
 	f.huddle = testserver.Decode[api.Huddle](f.t, f.client.Post(f.path+"/resume", map[string]string{"clientId": "test-client"}))
+}
+
+func (f *liveFixture) resumeHuddle() {
+	f.resumeWithoutJoining()
 	f.device.Join(f.huddle)
 }
 

@@ -153,3 +153,17 @@ func TestAQuotaErrorPausesTheHuddleAndRefundsTheMinute(t *testing.T) {
 	require.Equal(t, api.PauseReasonPanelUnavailable, paused.Reason)
 	require.Equal(t, 30, testserver.Decode[api.Credits](t, f.client.Get("/credits")).Balance)
 }
+
+func TestThePointerToHumanHelpIsSpokenWhileTheModelIsDown(t *testing.T) {
+	t.Parallel()
+	f, _ := newLiveFixture(t)
+	f.provider.SetControls(provider.Controls{ChatStatus: http.StatusServiceUnavailable})
+	f.postTurn("Are you there?")
+	socketclient.WaitFor(f.device, "paused", func(api.PausedEvent) bool { return true })
+	f.resumeWithoutJoining()
+
+	turn := f.postTurn("I want to end my life.")
+	f.device.Join(f.huddle)
+
+	require.Contains(t, strings.Join(f.device.WaitForRound(turn.Sequence)[0].Segments, " "), "crisis line")
+}

@@ -44,7 +44,7 @@ func (g *Generator) WritePerspectives(ctx context.Context, discussion Discussion
 
 	// All prompts share this background, so that a server can cache it. The skeptic's stands in for their size.
 	background := newBackground(discussion)
-	background.IsNumbered = true
+	background.IsNumbered, background.NeedsCare = true, discussion.getState().NeedsCare
 	largestTask := SummaryTask{Background: background, Advisor: advisors[0], IsRetry: true}
 	background.Lines = selectOverview(lines, g.getFreeTokens(largestTask)-statementsTokens-excerptTokens)
 

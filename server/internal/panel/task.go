@@ -29,6 +29,8 @@ type Background struct {
 	Excerpts   []Line
 	Lines      []Line
 	IsNumbered bool
+	// NeedsCare is set once the user has spoken of harming themselves.
+	NeedsCare bool
 }
 
 // File describes an attachment.
@@ -67,7 +69,6 @@ type TurnTask struct {
 	Role          string
 	IsDebrief     bool
 	IsSensitive   bool
-	NeedsCare     bool
 	IsLastInRound bool
 }
 

@@ -39,6 +39,9 @@ func (t *Transcript) PlayRound(ctx context.Context, generator *panel.Generator, 
 	}
 }
 
+// WaitForModel implements panel.TurnSink. The caller has loaded the model.
+func (t *Transcript) WaitForModel(context.Context) error { return nil }
+
 // StartTurn implements panel.TurnSink.
 func (t *Transcript) StartTurn(_ context.Context, start panel.TurnStart) error {
 	t.AddTurn(huddle.Turn{Speaker: start.AdvisorID, ReplyToTurnID: start.ReplyToTurnID, IsLastInRound: start.IsLastInRound})
