@@ -88,7 +88,7 @@ func (m *PanelModel) StreamCompletion(ctx context.Context, prompt panel.Prompt, 
 			hasDelta = true
 			return onDelta(delta)
 		})
-		failure, isFailure := errors.AsType[*chatError](err)
+		failure, isFailure := errors.AsType[*requestError](err)
 		switch {
 		case !isFailure || hasDelta:
 			return err

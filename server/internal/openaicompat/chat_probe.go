@@ -56,7 +56,7 @@ func (m *PanelModel) shareProbe(ctx context.Context, name string, probe func(con
 func (m *PanelModel) loadModel(ctx context.Context) error {
 	for {
 		_, err := panel.CollectReply(ctx, m, panel.Prompt{User: "Say OK.", MaxTokens: 1})
-		if failure, isFailure := errors.AsType[*chatError](err); isFailure && failure.isLoading() {
+		if failure, isFailure := errors.AsType[*requestError](err); isFailure && failure.isLoading() {
 			continue
 		}
 		switch {

@@ -34,7 +34,7 @@ type chatChunk struct {
 	Error any `json:"error"`
 }
 
-// streamOnce makes one request. It returns the server's failures as *chatError.
+// streamOnce makes one request. It returns the server's failures as *requestError.
 func (m *PanelModel) streamOnce(ctx context.Context, prompt panel.Prompt, onDelta func(string) error) error {
 	timeout := m.options.Timing.LoadTimeout
 	if prompt.IsLive && m.isLoaded() {
@@ -51,7 +51,7 @@ func (m *PanelModel) streamOnce(ctx context.Context, prompt panel.Prompt, onDelt
 		if requestCtx.Err() != nil {
 			err = context.Cause(requestCtx)
 		}
-		return newChatError(err, m.endpoint.APIKey)
+		return newRequestError(err, m.endpoint.APIKey)
 	}
 
 	stream, err := m.client.CreateChatCompletionStream(requestCtx, m.newRequest(prompt))
@@ -123,7 +123,7 @@ func checkFinishReason(reason string) error {
 	case "length":
 		return panel.ErrReplyTruncated
 	case "error", "abort":
-		return &chatError{message: "finish_reason is " + reason}
+		return &requestError{message: "finish_reason is " + reason}
 	default:
 		return nil
 	}

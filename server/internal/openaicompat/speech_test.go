@@ -90,6 +90,25 @@ func TestVoiceSynthAsksForMP3InTheAdvisorsVoice(t *testing.T) {
 	assert.Equal(t, "samples", string(data))
 }
 
+func TestSpeechErrorsHoldNeitherTheKeyNorTheText(t *testing.T) {
+	const text = "Why fire Sam?"
+	endpoint, _ := startSpeechServer(t, func(w http.ResponseWriter, r *http.Request) {
+		var request struct{ Input string }
+		_ = json.NewDecoder(r.Body).Decode(&request)
+		w.WriteHeader(http.StatusUnprocessableEntity)
+		fmt.Fprintf(w, `{"detail": "model is required", "header": %q, "input": %q}`, r.Header.Get("Authorization"), request.Input)
+	})
+
+	_, voiceErr := openaicompat.NewVoiceSynth(endpoint, nil).Synthesize(t.Context(), huddle.Builder, text)
+	_, transcriberErr := openaicompat.NewTranscriber(endpoint).Transcribe(t.Context(), mp4Chunk)
+
+	for _, err := range []error{voiceErr, transcriberErr} {
+		require.ErrorContains(t, err, "model is required")
+		assert.NotContains(t, err.Error(), "Bearer key")
+		assert.NotContains(t, err.Error(), text)
+	}
+}
+
 func TestTranscriberReusesItsConnection(t *testing.T) {
 	endpoint, connectionCount := startSpeechServer(t, func(w http.ResponseWriter, r *http.Request) {
 		assert.NoError(t, r.ParseMultipartForm(1<<20))

@@ -13,29 +13,30 @@ import (
 
 // Transcriber implements speech.Transcriber with /audio/transcriptions.
 type Transcriber struct {
-	client  *openai.Client
-	modelID string
+	client   *openai.Client
+	endpoint Endpoint
 }
 
 // NewTranscriber returns a Transcriber for endpoint.
 func NewTranscriber(endpoint Endpoint) *Transcriber {
-	return &Transcriber{client: newClient(endpoint), modelID: endpoint.ModelID}
+	return &Transcriber{client: newClient(endpoint), endpoint: endpoint}
 }
 
 // Transcribe implements speech.Transcriber.
 func (t *Transcriber) Transcribe(ctx context.Context, audio speech.Audio) (string, error) {
 	response, err := t.client.CreateTranscription(ctx, openai.AudioRequest{
-		Model: t.modelID,
+		Model: t.endpoint.ModelID,
 		// Servers choose their decoder by the extension.
 		FilePath: "chunk" + audio.Extension,
 		Reader:   bytes.NewReader(audio.Data),
 		Format:   openai.AudioResponseFormatJSON,
 	})
-	if status := GetStatusCode(err); status == http.StatusBadRequest || status == http.StatusUnsupportedMediaType {
-		return "", fmt.Errorf("%w: %w", speech.ErrAudioRejected, err)
+	if err == nil {
+		return response.Text, nil
 	}
-	if err != nil {
-		return "", fmt.Errorf("request transcription: %w", err)
+	failure := newRequestError(err, t.endpoint.APIKey)
+	if failure.statusCode == http.StatusBadRequest || failure.statusCode == http.StatusUnsupportedMediaType {
+		return "", fmt.Errorf("%w: %w", speech.ErrAudioRejected, failure)
 	}
-	return response.Text, nil
+	return "", fmt.Errorf("request transcription: %w", failure)
 }

@@ -16,25 +16,27 @@ const maxSpeechBytes = 8 << 20
 // VoiceSynth implements speech.VoiceSynth with /audio/speech.
 type VoiceSynth struct {
 	client   *openai.Client
-	modelID  string
+	endpoint Endpoint
 	voiceIDs map[huddle.Speaker]string
 }
 
 // NewVoiceSynth returns a VoiceSynth for endpoint. voiceIDs names the server's voice for each advisor.
 func NewVoiceSynth(endpoint Endpoint, voiceIDs map[huddle.Speaker]string) *VoiceSynth {
-	return &VoiceSynth{client: newClient(endpoint), modelID: endpoint.ModelID, voiceIDs: voiceIDs}
+	return &VoiceSynth{client: newClient(endpoint), endpoint: endpoint, voiceIDs: voiceIDs}
 }
 
 // Synthesize implements speech.VoiceSynth. It asks for MP3, because WAV saturates a slow link.
 func (v *VoiceSynth) Synthesize(ctx context.Context, advisorID huddle.Speaker, text string) ([]byte, error) {
 	response, err := v.client.CreateSpeech(ctx, openai.CreateSpeechRequest{
-		Model:          openai.SpeechModel(v.modelID),
+		Model:          openai.SpeechModel(v.endpoint.ModelID),
 		Input:          text,
 		Voice:          openai.SpeechVoice(v.voiceIDs[advisorID]),
 		ResponseFormat: openai.SpeechResponseFormatMp3,
 	})
 	if err != nil {
-		return nil, fmt.Errorf("request speech in voice %q: %w", v.voiceIDs[advisorID], err)
+		// A validation error may quote the input, which is transcript text.
+		failure := newRequestError(err, v.endpoint.APIKey, text)
+		return nil, fmt.Errorf("request speech in voice %q: %w", v.voiceIDs[advisorID], failure)
 	}
 	defer response.Close()
 	data, err := io.ReadAll(io.LimitReader(response, maxSpeechBytes))

@@ -12,27 +12,30 @@ import (
 // maxErrorMessageLength keeps a server that echoes the request from putting the transcript into the log.
 const maxErrorMessageLength = 200
 
-// chatError is one failed request.
-type chatError struct {
+// requestError is one failed request.
+type requestError struct {
 	// statusCode is zero if the request got no response, or failed in mid-stream.
 	statusCode int
 	message    string
 }
 
-func newChatError(err error, apiKey string) *chatError {
-	failure := &chatError{message: err.Error()}
+// newRequestError removes secrets, such as the API key, from a message that quotes them.
+func newRequestError(err error, secrets ...string) *requestError {
+	failure := &requestError{message: err.Error()}
 	if response, isResponse := errors.AsType[*openai.RequestError](err); isResponse {
-		failure = &chatError{statusCode: response.HTTPStatusCode, message: string(response.Body)}
+		failure = &requestError{statusCode: response.HTTPStatusCode, message: string(response.Body)}
 	} else if response, isResponse := errors.AsType[*openai.APIError](err); isResponse {
-		failure = &chatError{statusCode: response.HTTPStatusCode, message: response.Message}
+		failure = &requestError{statusCode: response.HTTPStatusCode, message: response.Message}
 	}
-	if apiKey != "" {
-		failure.message = strings.ReplaceAll(failure.message, apiKey, "[API key]")
+	for _, secret := range secrets {
+		if secret != "" {
+			failure.message = strings.ReplaceAll(failure.message, secret, "[redacted]")
+		}
 	}
 	return failure
 }
 
-func (e *chatError) Error() string {
+func (e *requestError) Error() string {
 	if e.statusCode == 0 {
 		return fmt.Sprintf("%.*s", maxErrorMessageLength, e.message)
 	}
@@ -40,13 +43,13 @@ func (e *chatError) Error() string {
 }
 
 // isTemporary includes 429 and 503, with which servers say that they are busy.
-func (e *chatError) isTemporary() bool {
+func (e *requestError) isTemporary() bool {
 	return e.statusCode == 0 || e.statusCode == http.StatusRequestTimeout ||
 		e.statusCode == http.StatusTooManyRequests || e.statusCode >= http.StatusInternalServerError
 }
 
 // isRejection reports whether the server refused this prompt. llama.cpp refuses an image with 500.
-func (e *chatError) isRejection(hasImages bool) bool {
+func (e *requestError) isRejection(hasImages bool) bool {
 	switch e.statusCode {
 	case http.StatusBadRequest, http.StatusRequestEntityTooLarge, http.StatusUnprocessableEntity:
 		return true
@@ -58,17 +61,14 @@ func (e *chatError) isRejection(hasImages bool) bool {
 }
 
 // isLoading recognises llama.cpp's answer while it reads the model.
-func (e *chatError) isLoading() bool {
+func (e *requestError) isLoading() bool {
 	return e.statusCode == http.StatusServiceUnavailable && strings.Contains(strings.ToLower(e.message), "loading")
 }
 
 // GetStatusCode returns the HTTP status in the error of any adapter of this package, or zero.
 func GetStatusCode(err error) int {
-	if err == nil {
-		return 0
-	}
-	if failure, isFailure := errors.AsType[*chatError](err); isFailure {
+	if failure, isFailure := errors.AsType[*requestError](err); isFailure {
 		return failure.statusCode
 	}
-	return newChatError(err, "").statusCode
+	return 0
 }
