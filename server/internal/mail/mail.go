@@ -43,7 +43,7 @@ type Mailer struct {
 }
 
 // New returns a Mailer for smtp[s]://[user:password@]host[:port]. smtps uses implicit TLS. smtp
-// requires STARTTLS, except on a loopback host or with the query ?tls=none.
+// requires STARTTLS, except on a loopback host. The query ?tls=starttls or ?tls=none overrides that.
 func New(smtpURL, from string) (*Mailer, error) {
 	address, err := url.Parse(smtpURL)
 	if err != nil || (address.Scheme != "smtp" && address.Scheme != "smtps") || address.Hostname() == "" {
@@ -62,11 +62,11 @@ func New(smtpURL, from string) (*Mailer, error) {
 func getClientOptions(address *url.URL) []gomail.Option {
 	options := []gomail.Option{gomail.WithTimeout(sendTimeout)}
 	port, authentication := gomail.DefaultPortTLS, gomail.SMTPAuthAutoDiscover
-	switch {
+	switch tlsMode := address.Query().Get("tls"); {
 	case address.Scheme == "smtps":
 		port = gomail.DefaultPortSSL
 		options = append(options, gomail.WithSSL())
-	case isLoopback(address.Hostname()) || address.Query().Get("tls") == "none":
+	case tlsMode == "none", tlsMode != "starttls" && isLoopback(address.Hostname()):
 		authentication = gomail.SMTPAuthPlainNoEnc
 		options = append(options, gomail.WithTLSPolicy(gomail.NoTLS))
 	}

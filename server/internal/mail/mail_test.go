@@ -1,10 +1,17 @@
+// The tests replace the system's certificate authorities with their own.
+//go:debug x509usefallbackroots=1
+
 package mail_test
 
 import (
 	"bytes"
+	"crypto/tls"
+	"crypto/x509"
 	"io"
 	"net"
+	"net/http/httptest"
 	netmail "net/mail"
+	"sync"
 	"testing"
 
 	"github.com/emersion/go-sasl"
@@ -58,13 +65,23 @@ func (*smtpSession) Mail(string, *smtp.MailOptions) error { return nil }
 func (*smtpSession) Reset()                               {}
 func (*smtpSession) Logout() error                        { return nil }
 
-// startSMTPServer listens on loopback without TLS.
-func startSMTPServer(t *testing.T) (address string, deliveries chan delivery) {
+// getTrustedTLSConfig borrows httptest's certificate for 127.0.0.1, and makes this process trust it.
+var getTrustedTLSConfig = sync.OnceValue(func() *tls.Config {
+	server := httptest.NewTLSServer(nil)
+	defer server.Close()
+	roots := x509.NewCertPool()
+	roots.AddCert(server.Certificate())
+	x509.SetFallbackRoots(roots)
+	return &tls.Config{Certificates: server.TLS.Certificates}
+})
+
+// startSMTPServer listens on loopback. With a tlsConfig it offers STARTTLS, and authenticates only after it.
+func startSMTPServer(t *testing.T, tlsConfig *tls.Config) (address string, deliveries chan delivery) {
 	deliveries = make(chan delivery, 1)
 	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
 		return &smtpSession{deliveries: deliveries}, nil
 	}))
-	server.AllowInsecureAuth = true
+	server.TLSConfig, server.AllowInsecureAuth = tlsConfig, tlsConfig == nil
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 	go func() { _ = server.Serve(listener) }()
@@ -79,7 +96,7 @@ func sendCode(t *testing.T, smtpURL, recipient string) error {
 }
 
 func TestCodeReachesTheRecipient(t *testing.T) {
-	address, deliveries := startSMTPServer(t)
+	address, deliveries := startSMTPServer(t, nil)
 
 	require.NoError(t, sendCode(t, "smtp://"+address, "user@example.com"))
 
@@ -92,15 +109,32 @@ func TestCodeReachesTheRecipient(t *testing.T) {
 }
 
 func TestCredentialsComeFromTheURL(t *testing.T) {
-	address, deliveries := startSMTPServer(t)
+	address, deliveries := startSMTPServer(t, nil)
 
 	require.NoError(t, sendCode(t, "smtp://mailer:p%40ss@"+address, "user@example.com"))
 
 	assert.Equal(t, "mailer p@ss", (<-deliveries).credentials)
 }
 
+func TestCodeIsDeliveredAfterSTARTTLS(t *testing.T) {
+	address, deliveries := startSMTPServer(t, getTrustedTLSConfig())
+
+	require.NoError(t, sendCode(t, "smtp://mailer:password@"+address+"?tls=starttls", "user@example.com"))
+
+	assert.Equal(t, "mailer password", (<-deliveries).credentials)
+}
+
+func TestSTARTTLSNeverFallsBackToPlainText(t *testing.T) {
+	address, deliveries := startSMTPServer(t, nil)
+
+	err := sendCode(t, "smtp://"+address+"?tls=starttls", "user@example.com")
+
+	assert.Equal(t, apperror.Unavailable, apperror.GetCode(err))
+	assert.Empty(t, deliveries)
+}
+
 func TestImplicitTLSNeverFallsBackToPlainText(t *testing.T) {
-	address, deliveries := startSMTPServer(t)
+	address, deliveries := startSMTPServer(t, nil)
 
 	err := sendCode(t, "smtps://"+address, "user@example.com")
 
@@ -109,7 +143,7 @@ func TestImplicitTLSNeverFallsBackToPlainText(t *testing.T) {
 }
 
 func TestRefusalKeepsItsCauseButNotTheAddress(t *testing.T) {
-	address, _ := startSMTPServer(t)
+	address, _ := startSMTPServer(t, nil)
 
 	err := sendCode(t, "smtp://"+address, refusedRecipient)
 
@@ -126,7 +160,7 @@ func TestNewNamesTheInvalidSetting(t *testing.T) {
 }
 
 func TestCheckConnectionSendsNoMail(t *testing.T) {
-	address, deliveries := startSMTPServer(t)
+	address, deliveries := startSMTPServer(t, nil)
 	mailer, err := mail.New("smtp://mailer:password@"+address, sender)
 	require.NoError(t, err)
 
