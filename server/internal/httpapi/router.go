@@ -25,6 +25,8 @@ type RouterOptions struct {
 	WebDirectory string
 }
 
+const gzipLevel = 7
+
 var compressibleTypes = []string{
 	"application/json", "font/ttf", "image/svg+xml", "text/css", "text/html", "text/javascript",
 }
@@ -52,7 +54,9 @@ func NewRouter(handlers *Handlers, options RouterOptions) (http.Handler, error) 
 		registerWebClient(engine, os.DirFS(options.WebDirectory))
 	}
 
-	compress, err := gzhttp.NewWrapper(gzhttp.ContentTypes(compressibleTypes))
+	// The library's fast zstd level makes the web client about a tenth larger than gzip does.
+	compress, err := gzhttp.NewWrapper(
+		gzhttp.ContentTypes(compressibleTypes), gzhttp.EnableZstd(false), gzhttp.CompressionLevel(gzipLevel))
 	if err != nil {
 		return nil, fmt.Errorf("create compression middleware: %w", err)
 	}
