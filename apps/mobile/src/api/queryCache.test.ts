@@ -1,4 +1,5 @@
-import { dehydrate } from '@tanstack/react-query';
+import { dehydrate, hydrate } from '@tanstack/react-query';
+import { ApiError } from './apiError';
 import { createQueryClient, MAX_CACHE_LENGTH, serializeCache } from './queryCache';
 
 test('the offline cache drops the oldest queries that do not fit', () => {
@@ -12,4 +13,22 @@ test('the offline cache drops the oldest queries that do not fit', () => {
 
   const savedKeys = JSON.parse(saved).clientState.queries.map(query => query.queryKey);
   expect(savedKeys).toEqual([['newer'], ['small']]);
+});
+
+test('the offline cache keeps the data of a failed refetch, and not its error', async () => {
+  const queryClient = createQueryClient();
+  queryClient.setQueryData(['huddles'], 'text');
+  const queryFn = () => Promise.reject(new ApiError('rate_limited', 'too many requests'));
+  await queryClient.prefetchQuery({ queryKey: ['huddles'], queryFn });
+  const clientState = dehydrate(queryClient, { shouldDehydrateQuery: () => true });
+  const restoredClient = createQueryClient();
+
+  const saved = serializeCache({ timestamp: 1, buster: '', clientState });
+  hydrate(restoredClient, JSON.parse(saved).clientState);
+
+  expect(restoredClient.getQueryState(['huddles'])).toMatchObject({
+    status: 'success',
+    data: 'text',
+    error: null,
+  });
 });

@@ -18,6 +18,8 @@ const MAX_RETRY_COUNT = 2;
 const SAVE_INTERVAL_MS = 500;
 /** Android cannot read a stored value above 2 MB, and a character takes up to 3 bytes. */
 export const MAX_CACHE_LENGTH = 650_000;
+/** A restored query must not show the error of a refetch from an earlier launch. */
+const NO_FAILURE = { status: 'success', error: null, fetchFailureReason: null } as const;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -36,7 +38,8 @@ export function createQueryClient(): QueryClient {
 /** Keeps the most recently updated queries that fit in `MAX_CACHE_LENGTH`. */
 export function serializeCache(cache: PersistedClient): string {
   let remainingLength = MAX_CACHE_LENGTH;
-  const queries = [...cache.clientState.queries]
+  const queries = cache.clientState.queries
+    .map(query => ({ ...query, state: { ...query.state, ...NO_FAILURE } }))
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
     .filter(query => {
       const { length } = JSON.stringify(query);
