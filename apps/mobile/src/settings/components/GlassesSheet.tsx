@@ -4,16 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { useDevices } from '../../api/devices';
 import { GlassesCodeCard } from './GlassesCodeCard';
 
-function useGlassesCount(): number | undefined {
-  return useDevices().data?.filter(device => device.kind === 'glasses').length;
+/** True once the account has more glasses than in the first list that loads after mounting. */
+function useHasNewGlasses(): boolean {
+  const { data: devices, isFetchedAfterMount } = useDevices();
+  const [initialCount, setInitialCount] = useState<number | null>(null);
+  if (!devices || !isFetchedAfterMount) return false;
+
+  const glassesCount = devices.filter(device => device.kind === 'glasses').length;
+  if (initialCount === null) setInitialCount(glassesCount);
+  return glassesCount > (initialCount ?? glassesCount);
 }
 
 function GlassesLinking({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const glassesCount = useGlassesCount() ?? 0;
-  const [initialGlassesCount] = useState(glassesCount);
+  const hasNewGlasses = useHasNewGlasses();
 
-  if (glassesCount > initialGlassesCount) {
+  if (hasNewGlasses) {
     return (
       <>
         <Notice
@@ -41,15 +47,8 @@ function GlassesLinking({ onClose }: { onClose: () => void }) {
 
 export function GlassesSheet({ isVisible, onClose }: { isVisible: boolean; onClose: () => void }) {
   const { t } = useTranslation();
-  // The devices load before the sheet opens, so that only new glasses count as linked.
-  const hasLoadedDevices = useGlassesCount() !== undefined;
   return (
-    <Sheet
-      isVisible={isVisible && hasLoadedDevices}
-      title={t('settings.linkGlasses')}
-      isTitleHidden
-      onClose={onClose}
-    >
+    <Sheet isVisible={isVisible} title={t('settings.linkGlasses')} isTitleHidden onClose={onClose}>
       <GlassesLinking onClose={onClose} />
     </Sheet>
   );

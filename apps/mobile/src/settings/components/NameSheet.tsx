@@ -1,7 +1,8 @@
 import { limits } from '@quintet/contracts';
 import { Button, Sheet, TextField } from '@quintet/design';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { getFailureCode } from '../../api/apiError';
 import { useUpdateUser } from '../../api/user';
 
@@ -14,6 +15,7 @@ interface NameSheetProps {
 export function NameSheet({ isVisible, savedName, onClose }: NameSheetProps) {
   const { t } = useTranslation();
   const update = useUpdateUser();
+  const nameInput = useRef<TextInput>(null);
   const [editedName, setEditedName] = useState<string | null>(null);
   const name = editedName ?? savedName;
 
@@ -34,9 +36,11 @@ export function NameSheet({ isVisible, savedName, onClose }: NameSheetProps) {
       isVisible={isVisible}
       title={t('settings.name')}
       closeLabel={t('common.close')}
+      onShown={() => nameInput.current?.focus()}
       onClose={onClose}
     >
       <TextField
+        ref={nameInput}
         label={t('settings.nameHint')}
         value={name}
         error={update.error && t(`errors.${getFailureCode(update.error)}`)}
@@ -44,7 +48,6 @@ export function NameSheet({ isVisible, savedName, onClose }: NameSheetProps) {
         onSubmitEditing={saveName}
         autoCapitalize="words"
         autoComplete="given-name"
-        autoFocus
         enterKeyHint="done"
         maxLength={limits.DisplayName.maxLength}
       />
