@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import {
   addDraftFiles,
   attachFiles,
@@ -132,6 +133,19 @@ test('the viewer', async ({ account, page, server }) => {
   await page.getByRole('tab', { name: 'Pages' }).click();
   await expect(page.getByText('Files load when you are back online.')).toBeVisible();
   await capture(page, 'viewer-offline');
+});
+
+test('the viewer without its file', async ({ account, page, server }) => {
+  const { id: huddleId } = await account.createHuddle({ topic: TOPIC, initialStatus: 'paused' });
+  await server.setFaults([{ method: 'GET', path: '/attachments$', hang: true }]);
+  await page.goto(`/app/huddles/${huddleId}/files/${randomUUID()}`);
+  await expect(page.getByRole('progressbar').last()).toBeVisible();
+  await capture(page, 'viewer-loading');
+
+  await server.setFaults([]);
+  await page.reload();
+  await expect(page.getByText('Attachment removed')).toBeVisible();
+  await capture(page, 'viewer-removed');
 });
 
 test('Whiteboard', async ({ page, server }) => {
