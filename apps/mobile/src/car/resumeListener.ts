@@ -1,10 +1,10 @@
 import { v4 as createUuid } from 'uuid';
 import type { LiveApi } from '../api/live';
+import { createTimer } from '../common/timer';
 import { transcribeChunk } from '../live/outbox/transcribeChunk';
 import type { Services } from '../services';
 import type { SpeechChunk } from '../voice/microphone';
 import { classifySpeech } from '../voice/speechKind';
-import { createTimer } from '../voice/timer';
 import { isResumeCommand } from './spokenCommands';
 
 const LISTENING_DURATION_MS = 60_000;

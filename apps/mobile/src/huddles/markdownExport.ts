@@ -6,10 +6,10 @@ import type {
   Speaker,
   Turn,
 } from '@quintet/contracts';
+import { formatFullDate } from '../common/relativeTime';
 import { i18n } from '../i18n';
 import { formatHuddleFacts } from './huddleFacts';
 import { escapeInlineText, escapeParagraphs } from './markdownText';
-import { formatFullDate } from './relativeTime';
 
 /** At four bytes a character, this stays under the 255 bytes that file systems allow. */
 const MAX_FILE_NAME_LENGTH = 60;

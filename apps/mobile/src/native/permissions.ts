@@ -7,8 +7,8 @@ import {
   RESULTS,
   type Permission,
 } from 'react-native-permissions';
+import { runExclusive } from '../common/runExclusive';
 import type { Permissions } from '../services';
-import { runExclusive } from '../voice/runExclusive';
 
 // Android denies a request that arrives while another one's dialog is open.
 function enqueueRequest<Result>(showDialog: () => Promise<Result>): Promise<Result> {

@@ -1,5 +1,5 @@
 import { createSound } from 'react-native-nitro-sound';
-import { runExclusive } from '../voice/runExclusive';
+import { runExclusive } from '../common/runExclusive';
 
 const END_EVENT_TIMEOUT_MS = 3000;
 

@@ -13,16 +13,16 @@ import { useFocusEffect, useIsFocused, useNavigation, useRoute } from '@react-na
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useCreditHistory } from '../api/credits';
+import { listStyles } from '../common/components/listStyles';
+import { OfflineBanner } from '../common/components/OfflineBanner';
+import { QueryFallback } from '../common/components/QueryFallback';
+import { useNow } from '../common/hooks/useNow';
+import { usePagedListProps } from '../common/hooks/usePagedListProps';
 import { BalanceCard } from '../credits/components/BalanceCard';
 import { HistoryRow } from '../credits/components/HistoryRow';
 import { PurchaseConfirmation } from '../credits/components/PurchaseConfirmation';
 import { PurchaseSection } from '../credits/components/PurchaseSection';
 import { dismissPurchaseOutcome, usePurchaseOutcome } from '../credits/hooks/usePurchaseCommand';
-import { listStyles } from '../huddles/components/listStyles';
-import { OfflineBanner } from '../huddles/components/OfflineBanner';
-import { QueryFallback } from '../huddles/components/QueryFallback';
-import { useNow } from '../huddles/hooks/useNow';
-import { usePagedListProps } from '../huddles/hooks/usePagedListProps';
 
 const dismissOutcomeOnBlur = () => dismissPurchaseOutcome;
 

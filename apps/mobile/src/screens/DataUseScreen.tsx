@@ -1,6 +1,6 @@
 import { ListGroup, ListRow, Screen, ScreenHeader, type IconName } from '@quintet/design';
 import { useTranslation } from 'react-i18next';
-import { Disclaimer } from '../auth/components/Disclaimer';
+import { Disclaimer } from '../common/components/Disclaimer';
 import type { ScreenProps } from '../navigation/routes';
 
 const STORED_DATA = [

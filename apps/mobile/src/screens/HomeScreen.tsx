@@ -14,20 +14,20 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { getFailureCode } from '../api/apiError';
 import { useIsOnline } from '../api/useIsOnline';
+import { listStyles } from '../common/components/listStyles';
+import { OfflineBanner } from '../common/components/OfflineBanner';
+import { QueryFallback } from '../common/components/QueryFallback';
+import { useNow } from '../common/hooks/useNow';
+import { usePagedListProps } from '../common/hooks/usePagedListProps';
 import { BalanceChip } from '../credits/components/BalanceChip';
 import { CarAudioButton } from '../huddles/components/CarAudioButton';
 import { FirstHuddlePrompt } from '../huddles/components/FirstHuddlePrompt';
 import { HuddleDialogs } from '../huddles/components/HuddleDialogs';
 import { HuddleListSkeleton } from '../huddles/components/HuddleListSkeleton';
 import { HuddleRow } from '../huddles/components/HuddleRow';
-import { listStyles } from '../huddles/components/listStyles';
-import { OfflineBanner } from '../huddles/components/OfflineBanner';
-import { QueryFallback } from '../huddles/components/QueryFallback';
 import { SearchField } from '../huddles/components/SearchField';
 import { useHuddleDialog } from '../huddles/hooks/useHuddleDialog';
 import { useHuddleSearch } from '../huddles/hooks/useHuddleSearch';
-import { useNow } from '../huddles/hooks/useNow';
-import { usePagedListProps } from '../huddles/hooks/usePagedListProps';
 
 export function HomeScreen() {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
+import { runExclusive } from '../common/runExclusive';
 import type { RecordedChunk, Services } from '../services';
 import { shouldCutChunk } from './chunking';
 import { appendLevel, EMPTY_HISTORY, type LevelHistory } from './noiseFloor';
-import { runExclusive } from './runExclusive';
 import { detectVoiceActivity, getMeterLevel, type Speech } from './voiceActivity';
 
 export interface SpeechChunk extends RecordedChunk {

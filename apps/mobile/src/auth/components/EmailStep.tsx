@@ -3,9 +3,9 @@ import { AdvisorRing, Banner, Button, Screen, space, Text, TextField } from '@qu
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Disclaimer } from '../../common/components/Disclaimer';
 import type { SignOutReason } from '../authStore';
 import type { SignInFlow } from '../hooks/useSignIn';
-import { Disclaimer } from './Disclaimer';
 import { FORM_WIDTH } from './formWidth';
 
 const MIN_RING_SIZE = 80;

@@ -3,8 +3,8 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getFailureCode, type FailureCode } from '../../api/apiError';
 import { createAuthApi } from '../../api/auth';
+import { useCountdown } from '../../common/hooks/useCountdown';
 import { useServices } from '../../services/ServicesContext';
-import { useCountdown } from './useCountdown';
 
 const RESEND_DELAY_SECONDS = 30;
 /** For these, the cause helps the user more than "Sign-in failed". */

@@ -2,7 +2,7 @@ import { Card, Skeleton, SkeletonGroup, Text, space } from '@quintet/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useUser } from '../../api/user';
-import { QueryFallback } from '../../huddles/components/QueryFallback';
+import { QueryFallback } from '../../common/components/QueryFallback';
 import { formatCreditTime } from '../offers';
 
 export function BalanceCard() {

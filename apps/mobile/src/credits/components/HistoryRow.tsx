@@ -2,8 +2,8 @@ import type { LedgerEntry } from '@quintet/contracts';
 import { Text, radius, space, useTheme } from '@quintet/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { formatDay } from '../../common/relativeTime';
 import { joinFacts } from '../../huddles/huddleFacts';
-import { formatDay } from '../../huddles/relativeTime';
 
 interface HistoryRowProps {
   entry: LedgerEntry;

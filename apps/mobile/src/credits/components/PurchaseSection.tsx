@@ -13,7 +13,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../api/useIsOnline';
-import { QueryFallback } from '../../huddles/components/QueryFallback';
+import { QueryFallback } from '../../common/components/QueryFallback';
 import { useOffers } from '../hooks/useOffers';
 import {
   dismissPurchaseOutcome,

@@ -15,9 +15,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useApi } from '../../api/ApiContext';
 import { useIsOnline } from '../../api/useIsOnline';
+import { formatRelativeTime } from '../../common/relativeTime';
 import { formatDuration } from '../duration';
 import { joinFacts } from '../huddleFacts';
-import { formatRelativeTime } from '../relativeTime';
 import { StatusLine } from './StatusLine';
 
 export type HuddleAction = 'open' | 'resume' | 'options' | 'delete';

@@ -2,10 +2,10 @@ import type { Huddle } from '@quintet/contracts';
 import { Text, space } from '@quintet/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { useNow } from '../hooks/useNow';
+import { OfflineBanner } from '../../common/components/OfflineBanner';
+import { useNow } from '../../common/hooks/useNow';
+import { formatDay } from '../../common/relativeTime';
 import { formatHuddleFacts } from '../huddleFacts';
-import { formatDay } from '../relativeTime';
-import { OfflineBanner } from './OfflineBanner';
 import { StatusLine } from './StatusLine';
 
 /** A longer title would fill a phone's screen in the title style. */

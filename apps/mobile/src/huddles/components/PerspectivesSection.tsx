@@ -3,9 +3,9 @@ import { AdvisorRing, Banner, EmptyState, ErrorState, Text } from '@quintet/desi
 import { useTranslation } from 'react-i18next';
 import { getFailureCode } from '../../api/apiError';
 import { usePerspectives, useRetryPerspectives } from '../../api/perspectives';
+import { QueryFallback } from '../../common/components/QueryFallback';
 import { DiscussionPoints } from './DiscussionPoints';
 import { PerspectiveCard } from './PerspectiveCard';
-import { QueryFallback } from './QueryFallback';
 
 function Caption({ text }: { text: string }) {
   return (

@@ -3,7 +3,7 @@ import { EmptyState, Skeleton, SkeletonGroup, radius, space } from '@quintet/des
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TranscriptQuery } from '../../api/turns';
-import { QueryFallback } from './QueryFallback';
+import { QueryFallback } from '../../common/components/QueryFallback';
 
 function TranscriptSkeleton() {
   const { t } = useTranslation();

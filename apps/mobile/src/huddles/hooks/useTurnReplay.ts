@@ -5,7 +5,7 @@ import { useApi } from '../../api/ApiContext';
 import { useIsOnline } from '../../api/useIsOnline';
 import { useCapabilities, useUser } from '../../api/user';
 import { useServices } from '../../services/ServicesContext';
-import { replaySegments } from '../turnReplay';
+import { replaySegments } from '../../voice/replaySegments';
 
 /** Plays one advisor turn at a time. It stops when `isVisible` or the screen's focus is lost. */
 export function useTurnReplay(isVisible: boolean) {

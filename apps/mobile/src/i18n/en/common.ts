@@ -18,4 +18,16 @@ export const common = {
     'The advisors are AI personas, not licensed professionals. They give no medical, legal or financial advice.',
   tabs: { Home: 'Huddles', Credits: 'Credits', Settings: 'Settings' },
   newHuddle: 'New Huddle',
+  notCached: { title: 'Not saved on this device', message: 'It loads when you are back online.' },
+  time: {
+    justNow: 'Just now',
+    minutesAgo_one: '{{count}} minute ago',
+    minutesAgo_other: '{{count}} minutes ago',
+    hoursAgo_one: '{{count}} hour ago',
+    hoursAgo_other: '{{count}} hours ago',
+    daysAgo_one: '{{count}} day ago',
+    daysAgo_other: '{{count}} days ago',
+    today: 'Today',
+    yesterday: 'Yesterday',
+  },
 } as const;

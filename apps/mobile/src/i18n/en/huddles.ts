@@ -2,7 +2,6 @@ export const huddles = {
   title: 'Huddles',
   carAudio: 'Car Audio',
   offlineNotice: 'Showing what is saved on this device.',
-  notCached: { title: 'Not saved on this device', message: 'It loads when you are back online.' },
   search: {
     label: 'Search huddles',
     clear: 'Clear search',
@@ -70,17 +69,6 @@ export const huddles = {
     title: 'Delete this huddle?',
     message:
       '“{{title}}” will be deleted with its transcript, files and perspectives. This can’t be undone.',
-  },
-  time: {
-    justNow: 'Just now',
-    minutesAgo_one: '{{count}} minute ago',
-    minutesAgo_other: '{{count}} minutes ago',
-    hoursAgo_one: '{{count}} hour ago',
-    hoursAgo_other: '{{count}} hours ago',
-    daysAgo_one: '{{count}} day ago',
-    daysAgo_other: '{{count}} days ago',
-    today: 'Today',
-    yesterday: 'Yesterday',
   },
   duration: {
     minutes: '{{minutes}} min',

@@ -2,8 +2,8 @@ import type { EndRequest, Huddle, PauseRequest } from '@quintet/contracts';
 import type { ApiClient } from '../../api/apiClient';
 import { getFailureCode, isTransientError } from '../../api/apiError';
 import { createLiveApi } from '../../api/live';
+import { runExclusive } from '../../common/runExclusive';
 import type { KeyValueStorage } from '../../services';
-import { runExclusive } from '../../voice/runExclusive';
 
 const STORAGE_KEY = 'pendingStops';
 

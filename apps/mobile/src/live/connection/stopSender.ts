@@ -1,7 +1,7 @@
 import type { Huddle } from '@quintet/contracts';
 import type { ApiClient } from '../../api/apiClient';
+import { createTimer } from '../../common/timer';
 import type { Services } from '../../services';
-import { createTimer } from '../../voice/timer';
 import { isRetryableError, sendStop, type Stop } from './pendingStops';
 
 const RETRY_DELAY_MS = 3000;

@@ -1,6 +1,6 @@
+import { createTimer } from '../../common/timer';
 import type { Clock } from '../../services';
 import { classifySpeech } from '../../voice/speechKind';
-import { createTimer } from '../../voice/timer';
 import type { Outbox } from '../outbox/outbox';
 import { listUntranscribedChunks, setChunkText, type DraftChunk } from '../outbox/outboxState';
 import { getHoldDeadline, isLouderThanEcho, NO_ECHO, updateEchoEstimate } from './bargeIn';

@@ -1,10 +1,10 @@
 import type { AdvisorId } from '@quintet/contracts';
 import { v4 as createUuid } from 'uuid';
 import { parseSpokenCommand, type SpokenCommand } from '../../car/spokenCommands';
+import { createTimer } from '../../common/timer';
 import type { Clock } from '../../services';
 import type { Microphone } from '../../voice/microphone';
 import { removeDonePhrase } from '../../voice/sentence';
-import { createTimer } from '../../voice/timer';
 import type { LiveSession } from '../liveSession';
 import type { LiveState } from '../liveState';
 import type { Outbox } from '../outbox/outbox';

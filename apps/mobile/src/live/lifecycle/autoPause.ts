@@ -1,5 +1,5 @@
+import { createTimer } from '../../common/timer';
 import type { Services } from '../../services';
-import { createTimer } from '../../voice/timer';
 import { getPauseDeadline, type PauseDeadline, type PauseTimes } from './pauseDeadline';
 
 export interface AutoPauseConditions {

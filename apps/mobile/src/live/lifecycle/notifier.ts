@@ -1,6 +1,6 @@
+import { runExclusive } from '../../common/runExclusive';
+import { createTimer } from '../../common/timer';
 import type { NotificationAction, Services } from '../../services';
-import { runExclusive } from '../../voice/runExclusive';
-import { createTimer } from '../../voice/timer';
 import { getNotificationContent, type NotificationFacts } from './notificationContent';
 
 /** Android drops the updates of an app that posts more than a few a second. */

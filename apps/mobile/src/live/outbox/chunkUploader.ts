@@ -1,6 +1,6 @@
 import type { LiveApi } from '../../api/live';
+import { createTimer, runWithTimeout } from '../../common/timer';
 import type { Services } from '../../services';
-import { createTimer, runWithTimeout } from '../../voice/timer';
 import type { DraftChunk } from './outboxState';
 import { transcribeChunk } from './transcribeChunk';
 import {

@@ -1,8 +1,8 @@
 import type { Huddle } from '@quintet/contracts';
 import { v4 as createUuid } from 'uuid';
 import type { ApiClient } from '../../api/apiClient';
+import { runExclusive } from '../../common/runExclusive';
 import type { KeyValueStorage, Services } from '../../services';
-import { runExclusive } from '../../voice/runExclusive';
 import {
   createEmptyOutbox,
   isOutboxEmpty,

@@ -1,8 +1,8 @@
 import type { PlaybackPosition, Turn } from '@quintet/contracts';
 import { getFailureCode, type FailureCode } from '../../api/apiError';
 import type { LiveApi } from '../../api/live';
+import { createTimer } from '../../common/timer';
 import type { Clock } from '../../services';
-import { createTimer } from '../../voice/timer';
 import type { OutgoingTurn } from './outboxState';
 
 const RETRY_DELAY_MS = 2000;

@@ -1,6 +1,6 @@
 import type { LiveApi } from '../../api/live';
+import { runWithTimeout } from '../../common/timer';
 import type { AudioClip, Services } from '../../services';
-import { runWithTimeout } from '../../voice/timer';
 import type { Segment } from './playbackQueue';
 
 const PREFETCH_SEGMENT_COUNT = 3;

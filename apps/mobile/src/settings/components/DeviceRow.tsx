@@ -1,7 +1,7 @@
 import type { DeviceKind, DeviceSession } from '@quintet/contracts';
 import { IconButton, ListRow, type IconName } from '@quintet/design';
 import { useTranslation } from 'react-i18next';
-import { formatRelativeTime } from '../../huddles/relativeTime';
+import { formatRelativeTime } from '../../common/relativeTime';
 import { useServices } from '../../services/ServicesContext';
 
 const DEVICE_ICONS: Record<DeviceKind, IconName> = {

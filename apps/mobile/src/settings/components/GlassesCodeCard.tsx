@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getFailureCode } from '../../api/apiError';
 import { useCreateGlassesCode } from '../../api/devices';
-import { useCountdown } from '../../auth/hooks/useCountdown';
+import { useCountdown } from '../../common/hooks/useCountdown';
 import { formatElapsedTime } from '../../live/elapsedTime';
 import { useServices } from '../../services/ServicesContext';
 

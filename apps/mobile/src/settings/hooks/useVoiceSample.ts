@@ -2,8 +2,8 @@ import { limits } from '@quintet/contracts';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useApi } from '../../api/ApiContext';
-import { replaySegments } from '../../huddles/turnReplay';
 import { useServices } from '../../services/ServicesContext';
+import { replaySegments } from '../../voice/replaySegments';
 
 const ADVISOR_IDS = limits.AdvisorId.enum;
 

@@ -20,8 +20,8 @@ export function QueryFallback({ query, errorTitle, skeleton }: QueryFallbackProp
       <EmptyState
         icon="cloud-off-outline"
         color="textSecondary"
-        title={t('huddles.notCached.title')}
-        message={t('huddles.notCached.message')}
+        title={t('common.notCached.title')}
+        message={t('common.notCached.message')}
       />
     );
   }

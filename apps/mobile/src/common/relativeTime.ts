@@ -24,8 +24,8 @@ export function formatFullDate(timestamp: string): string {
 export function formatDay(timestamp: string, now: number): string {
   const date = new Date(timestamp);
   const dayCount = countDaysSince(date.getTime(), now);
-  if (dayCount <= 0) return i18n.t('huddles.time.today');
-  if (dayCount === 1) return i18n.t('huddles.time.yesterday');
+  if (dayCount <= 0) return i18n.t('common.time.today');
+  if (dayCount === 1) return i18n.t('common.time.yesterday');
   if (date.getFullYear() !== new Date(now).getFullYear()) return formatFullDate(timestamp);
   return date.toLocaleDateString(i18n.language, { month: 'short', day: 'numeric' });
 }
@@ -37,16 +37,16 @@ export function formatDay(timestamp: string, now: number): string {
 export function formatRelativeTime(timestamp: string, now: number): string {
   const time = Date.parse(timestamp);
   const ageMs = now - time;
-  if (ageMs < MINUTE_MS) return i18n.t('huddles.time.justNow');
+  if (ageMs < MINUTE_MS) return i18n.t('common.time.justNow');
   if (ageMs < HOUR_MS) {
-    return i18n.t('huddles.time.minutesAgo', { count: Math.floor(ageMs / MINUTE_MS) });
+    return i18n.t('common.time.minutesAgo', { count: Math.floor(ageMs / MINUTE_MS) });
   }
   if (ageMs < DAY_MS) {
-    return i18n.t('huddles.time.hoursAgo', { count: Math.floor(ageMs / HOUR_MS) });
+    return i18n.t('common.time.hoursAgo', { count: Math.floor(ageMs / HOUR_MS) });
   }
   const dayCount = countDaysSince(time, now);
   if (dayCount > 1 && dayCount < WEEK_DAY_COUNT) {
-    return i18n.t('huddles.time.daysAgo', { count: dayCount });
+    return i18n.t('common.time.daysAgo', { count: dayCount });
   }
   return formatDay(timestamp, now);
 }

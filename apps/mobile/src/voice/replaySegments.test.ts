@@ -1,5 +1,5 @@
 import type { AudioPlayer } from '../services';
-import { replaySegments } from './turnReplay';
+import { replaySegments } from './replaySegments';
 
 /** A clip ends at once. The clip `endless` aborts the replay as it plays; `broken` fails to load. */
 function createSubject(urls: string[]) {
