@@ -17,8 +17,8 @@ import { StyleSheet, View } from 'react-native';
 import { getFailureCode } from '../api/apiError';
 import { useDeleteAttachment, useExportAttachment } from '../api/attachments';
 import { AttachmentContent } from '../attachments/components/AttachmentContent';
-import { LoadFailure } from '../attachments/components/LoadFailure';
 import { useAttachment } from '../attachments/hooks/useAttachment';
+import { QueryFallback } from '../common/components/QueryFallback';
 import type { ScreenProps } from '../navigation/routes';
 
 const MAX_WIDTH = 1000;
@@ -71,7 +71,9 @@ export function AttachmentViewerScreen({ navigation, route }: ScreenProps<'Attac
           <Skeleton height={360} borderRadius={radius.md} />
         </SkeletonGroup>
       )}
-      {state.status === 'unavailable' && <LoadFailure error={state.error} onRetry={state.reload} />}
+      {state.status === 'unavailable' && (
+        <QueryFallback query={state.query} errorTitle={t('attachments.unavailable')} />
+      )}
       {state.status === 'removed' && (
         <EmptyState
           icon="paperclip"

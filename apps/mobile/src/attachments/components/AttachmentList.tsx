@@ -2,8 +2,8 @@ import { EmptyState, radius, Skeleton, SkeletonGroup, space, Text } from '@quint
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAttachments } from '../../api/attachments';
+import { QueryFallback } from '../../common/components/QueryFallback';
 import { AttachmentCard } from './AttachmentCard';
-import { LoadFailure } from './LoadFailure';
 
 interface AttachmentListProps {
   huddleId: string;
@@ -13,20 +13,18 @@ interface AttachmentListProps {
 
 export function AttachmentList({ huddleId, isCompact }: AttachmentListProps) {
   const { t } = useTranslation();
-  const { data: attachments, error, isPaused, refetch } = useAttachments(huddleId);
+  const query = useAttachments(huddleId);
+  const attachments = query.data;
 
   if (!attachments) {
-    return error || isPaused ? (
-      <LoadFailure
-        title={t('attachments.listFailed')}
-        error={error}
-        onRetry={() => void refetch()}
-      />
-    ) : (
+    const skeleton = (
       <SkeletonGroup label={t('common.loading')} style={styles.list}>
         <Skeleton height={70} borderRadius={radius.md} />
         {!isCompact && <Skeleton height={70} borderRadius={radius.md} />}
       </SkeletonGroup>
+    );
+    return (
+      <QueryFallback query={query} errorTitle={t('attachments.listFailed')} skeleton={skeleton} />
     );
   }
   if (attachments.length === 0) {

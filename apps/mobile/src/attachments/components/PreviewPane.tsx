@@ -5,8 +5,8 @@ import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useAttachmentPreview } from '../../api/attachments';
+import { QueryFallback } from '../../common/components/QueryFallback';
 import { useZoom } from '../hooks/useZoom';
-import { LoadFailure } from './LoadFailure';
 
 interface PreviewPaneProps {
   attachment: Attachment;
@@ -27,7 +27,7 @@ export function PreviewPane({ attachment, page, label, onSwipe }: PreviewPanePro
   if (!preview.data && (preview.error || preview.isPaused)) {
     return (
       <ScrollView contentContainerStyle={styles.failure}>
-        <LoadFailure error={preview.error} onRetry={() => void preview.refetch()} />
+        <QueryFallback query={preview} errorTitle={t('attachments.unavailable')} />
       </ScrollView>
     );
   }

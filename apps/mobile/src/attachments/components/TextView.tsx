@@ -4,27 +4,29 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useAttachmentText } from '../../api/attachments';
+import { QueryFallback } from '../../common/components/QueryFallback';
 import { splitTextBlocks } from '../textBlocks';
-import { LoadFailure } from './LoadFailure';
 
 const SKELETON_WIDTHS = ['45%', '100%', '96%', '100%', '70%'] as const;
 
 /** The extracted text, which is what the panel reads. */
 export function TextView({ attachment }: { attachment: Attachment }) {
   const { t } = useTranslation();
-  const { data: text, error, isPaused, refetch } = useAttachmentText(attachment);
+  const query = useAttachmentText(attachment);
+  const text = query.data;
   const { pageCount } = attachment;
   const blocks = useMemo(() => splitTextBlocks(text ?? '', pageCount), [text, pageCount]);
 
   if (text === undefined) {
-    return error || isPaused ? (
-      <LoadFailure error={error} onRetry={() => void refetch()} />
-    ) : (
+    const skeleton = (
       <SkeletonGroup label={t('common.loading')} style={[styles.content, styles.skeleton]}>
         {SKELETON_WIDTHS.map((width, index) => (
           <Skeleton key={index} width={width} />
         ))}
       </SkeletonGroup>
+    );
+    return (
+      <QueryFallback query={query} errorTitle={t('attachments.unavailable')} skeleton={skeleton} />
     );
   }
   return (

@@ -8,7 +8,8 @@ import { useIsOnline } from '../../api/useIsOnline';
 interface QueryFallbackProps {
   query: Pick<UseQueryResult, 'error' | 'isFetching'> & { refetch: () => Promise<unknown> };
   errorTitle: string;
-  skeleton: ReactNode;
+  /** Omit it where the caller draws the loading state itself. */
+  skeleton?: ReactNode;
 }
 
 /** Stands in for the data of `query` while it is offline, has failed or is loading. */

@@ -60,7 +60,6 @@ export const attachments = {
   emptyTitle: 'No files yet',
   emptyMessage: 'Documents, images and drawings that you show the panel appear here.',
   listFailed: 'Files couldn’t be loaded',
-  offlineMessage: 'Files load when you are back online.',
 
   viewer: {
     title: 'Attachment',
