@@ -7,7 +7,6 @@ import {
   Text,
   radius,
   space,
-  useIsWide,
 } from '@quintet/design';
 import { useFocusEffect, useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +31,6 @@ export function CreditsScreen() {
   const navigation = useNavigation();
   const isStacked = useRoute().name === 'GetCredits';
   const isFocused = useIsFocused();
-  const isWide = useIsWide();
   const now = useNow();
   const history = useCreditHistory(isFocused);
   const pagedListProps = usePagedListProps(history);
@@ -63,7 +61,7 @@ export function CreditsScreen() {
     <Screen
       isScrollable={false}
       contentStyle={listStyles.screenContent}
-      hasTabBar={!isStacked && !isWide}
+      hasTabBar={!isStacked}
       header={<ScreenHeader title={t('credits.title')} back={isStacked ? back : undefined} />}
     >
       <FlatList

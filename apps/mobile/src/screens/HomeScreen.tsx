@@ -65,7 +65,7 @@ export function HomeScreen() {
     <Screen
       isScrollable={false}
       contentStyle={listStyles.screenContent}
-      hasTabBar={!isWide}
+      hasTabBar
       header={
         <ScreenHeader title={t('huddles.title')} trailing={!isLargeText && <BalanceChip />} />
       }
