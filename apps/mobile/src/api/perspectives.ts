@@ -15,8 +15,6 @@ export function usePerspectives({ id, summaryStatus }: Huddle) {
   });
 }
 
-export type PerspectivesQuery = ReturnType<typeof usePerspectives>;
-
 export function useRetryPerspectives(huddleId: string) {
   const { http } = useApi();
   const queryClient = useQueryClient();

@@ -12,7 +12,7 @@ import {
   type UploadSchedule,
 } from './uploadSchedule';
 
-export const CHUNK_TIMEOUT_MS = 10_000;
+const CHUNK_TIMEOUT_MS = 10_000;
 /** Leaves half of a browser's six connections for turns and the advisors' audio. */
 const MAX_CONCURRENT_UPLOAD_COUNT = 3;
 
