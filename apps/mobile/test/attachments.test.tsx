@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openLiveHuddle, pressButton } from './attachmentSteps';
 import { PNG_BYTES, type FakeServices } from './fakeServices';
 import { setUpTestServer } from './renderApp';
+import { openLiveHuddle, pressButton } from './steps';
 
 const LIMIT_MESSAGE = /^A huddle can have up to 10 attachments/;
 

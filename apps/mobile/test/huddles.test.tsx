@@ -1,22 +1,14 @@
-import type { HuddlePage } from '@quintet/contracts';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { seedHuddle } from '../../../test/seedHuddle';
 import { createSignedInPhone, renderApp, setUpTestServer } from './renderApp';
+import { listHuddles, pressButton } from './steps';
 
 const VERDICT_PATTERN = /you should|recommend|verdict|the best option|the answer is/i;
 
 const server = setUpTestServer();
 
 const findRow = () => screen.findByRole('button', { name: /^Pricing, Ended/ });
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function listHuddles(token: string) {
-  return (await server.request<HuddlePage>('GET', '/huddles', { token })).huddles;
-}
 
 async function startWithoutCredits(topic: string) {
   const { services, token } = await createSignedInPhone(server);
@@ -41,7 +33,7 @@ test('acceptance check 2: Start without credits leads to Credits and creates no 
   const token = await startWithoutCredits('Should we drop the free tier?');
 
   expect(await screen.findByText('Credits never expire')).toBeOnTheScreen();
-  expect(await listHuddles(token)).toEqual([]);
+  expect(await listHuddles(server, token)).toEqual([]);
 });
 
 test('acceptance check 4: a topic of 2 characters shows the field error', async () => {
@@ -69,7 +61,7 @@ test('a screen reader deletes a huddle through the row’s action', async () => 
   await pressButton('Delete');
 
   expect(await screen.findByText('No huddles yet. Bring a topic.')).toBeOnTheScreen();
-  expect(await listHuddles(token)).toEqual([]);
+  expect(await listHuddles(server, token)).toEqual([]);
 });
 
 test('pulling down reloads a list that failed', async () => {

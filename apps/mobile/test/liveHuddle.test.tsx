@@ -1,18 +1,15 @@
-import type { HuddlePage, TurnPage, User } from '@quintet/contracts';
+import type { TurnPage, User } from '@quintet/contracts';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakeBilling } from '../dev/FakeBilling';
 import { createFakeServices, ManualClock, type FakeServices } from './fakeServices';
 import { FakeStorage } from './fakeServices/device';
 import { startLoopbackProxy } from './loopbackProxy';
 import { createEmail, createSignedInPhone, renderApp, setUpTestServer } from './renderApp';
+import { findButton, listHuddles, pressButton, startHuddle } from './steps';
 
-const TOPIC = 'Should I raise my prices?';
 const SENTENCE = 'I charge ten dollars.';
 
 const server = setUpTestServer();
-
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
-const pressButton = async (name: string | RegExp) => fireEvent.press(await findButton(name));
 
 async function createPhone(options?: Parameters<typeof createSignedInPhone>[1]) {
   const phone = await createSignedInPhone(server, options);
@@ -20,15 +17,8 @@ async function createPhone(options?: Parameters<typeof createSignedInPhone>[1]) 
   return phone;
 }
 
-async function startHuddle() {
-  await pressButton('New Huddle');
-  fireEvent.changeText(await screen.findByLabelText('Topic'), TOPIC);
-  await pressButton('Start');
-  await findButton('Pause');
-}
-
 async function getHuddle(token: string) {
-  return (await server.request<HuddlePage>('GET', '/huddles', { token })).huddles[0]!;
+  return (await listHuddles(server, token))[0]!;
 }
 
 async function listTurns(token: string) {

@@ -4,8 +4,8 @@ import { Path } from 'react-native-svg';
 import type { Stroke } from '../src/whiteboard/drawing';
 import * as drawingStorage from '../src/whiteboard/drawingStorage';
 import * as geometry from '../src/whiteboard/geometry';
-import { openLiveHuddle, pressButton } from './attachmentSteps';
 import { setUpTestServer } from './renderApp';
+import { openLiveHuddle, pressButton } from './steps';
 
 const server = setUpTestServer();
 
