@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { seedHuddle } from '../../../test/seedHuddle';
 import { createSignedInPhone, renderApp, setUpTestServer } from './renderApp';
-import { listHuddles, pressButton } from './steps';
+import { enterTopic, findButton, listAttachments, listHuddles, pressButton } from './steps';
 
 const VERDICT_PATTERN = /you should|recommend|verdict|the best option|the answer is/i;
 
@@ -101,4 +101,24 @@ test('leaving the transcript stops a replay and releases its audio', async () =>
 
   await waitFor(() => expect(services.player.openClipCount).toBe(0));
   expect(services.player.isPlaying).toBe(false);
+});
+
+test('a huddle whose upload ends in the background starts when the user returns', async () => {
+  const { services, token } = await createSignedInPhone(server);
+  await server.buyCredits(token);
+  renderApp(services);
+  await enterTopic();
+  services.filePicker.nextFiles = [services.files.createFile('Notes.txt', 'text/plain', 'Churn')];
+  await pressButton('Add an attachment');
+  await pressButton(/^Files/);
+  await findButton('Remove Notes.txt');
+
+  await pressButton('Start');
+  services.lifecycle.emit(false);
+  await waitFor(async () => expect(await listAttachments(server, token)).toHaveLength(1));
+  await findButton('Remove Notes.txt');
+
+  expect(await listHuddles(server, token)).toMatchObject([{ status: 'paused' }]);
+  services.lifecycle.emit(true);
+  expect(await findButton('Pause')).toBeOnTheScreen();
 });

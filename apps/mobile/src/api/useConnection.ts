@@ -3,6 +3,18 @@ import { useEffect } from 'react';
 import { useServices } from '../services/ServicesContext';
 import { useApi } from './ApiContext';
 
+/** Resolves at once in the foreground. It relies on a mounted `useConnection`. */
+export function waitForForeground(): Promise<void> {
+  return new Promise(resolve => {
+    if (focusManager.isFocused()) return resolve();
+    const unsubscribe = focusManager.subscribe(isFocused => {
+      if (!isFocused) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
 /** Keeps the socket open, and tells react-query when the app is online and in the foreground. */
 export function useConnection() {
   const { lifecycle, network } = useServices();

@@ -35,7 +35,7 @@ class FakeRequests {
 
 function createSubject() {
   const requests = new FakeRequests();
-  return { requests, starter: createHuddleStarter(requests) };
+  return { requests, starter: createHuddleStarter(requests, async () => {}) };
 }
 
 async function createSubjectAfterLostResponse() {
@@ -87,4 +87,16 @@ test('a retry with an edited topic keeps a huddle that was active', async () => 
   const { requests, starter } = await createSubjectAfterLostResponse();
   await starter.startHuddle({ ...REQUEST, topic: 'Hiring' });
   expect([...requests.huddles.values()]).toMatchObject([{ topic: 'Pricing' }, { topic: 'Hiring' }]);
+});
+
+test('a huddle with files stays paused until the app is in the foreground', async () => {
+  const requests = new FakeRequests();
+  let statusesInBackground;
+  const starter = createHuddleStarter(requests, async () => {
+    statusesInBackground = [...requests.huddles.values()].map(huddle => huddle.status);
+  });
+
+  await starter.startHuddle({ ...REQUEST, uploadFiles: async () => true });
+
+  expect(statusesInBackground).toEqual(['paused']);
 });

@@ -21,7 +21,10 @@ interface Attempt {
 }
 
 /** Retries reuse the huddle's id, so a lost response creates no second huddle. */
-export function createHuddleStarter(requests: Omit<HuddleRequests, 'pauseHuddle'>): HuddleStarter {
+export function createHuddleStarter(
+  requests: Omit<HuddleRequests, 'pauseHuddle'>,
+  waitForForeground: () => Promise<void>
+): HuddleStarter {
   let lastAttempt: Attempt | null = null;
 
   async function prepareAttempt({ topic, goal }: StartRequest): Promise<Attempt> {
@@ -42,7 +45,10 @@ export function createHuddleStarter(requests: Omit<HuddleRequests, 'pauseHuddle'
       const initialStatus = uploadFiles ? 'paused' : 'active';
       const huddle = await requests.createHuddle({ ...attempt, initialStatus });
       if (uploadFiles && !(await uploadFiles(huddle.id))) return null;
-      return huddle.status === 'active' ? huddle : requests.resumeHuddle(huddle.id);
+      if (huddle.status === 'active') return huddle;
+      // A user who switched apps during the upload would pay for a panel that nobody hears.
+      await waitForForeground();
+      return requests.resumeHuddle(huddle.id);
     },
   };
 }

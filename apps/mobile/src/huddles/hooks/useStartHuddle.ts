@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { getFailureCode } from '../../api/apiError';
 import { useHuddleRequests } from '../../api/huddles';
+import { waitForForeground } from '../../api/useConnection';
 import { useOpenHuddle } from '../../live/hooks/useOpenHuddle';
 import { useServices } from '../../services/ServicesContext';
 import { removeHuddleDraft } from '../huddleDraft';
@@ -14,7 +15,7 @@ export function useStartHuddle() {
   const requests = useHuddleRequests();
   const { storage } = useServices();
   const { startHuddle } = useOpenHuddle();
-  const [starter] = useState(() => createHuddleStarter(requests));
+  const [starter] = useState(() => createHuddleStarter(requests, waitForForeground));
 
   return useMutation({
     mutationFn: (request: StartRequest) => starter.startHuddle(request),
