@@ -42,11 +42,7 @@ export function Banner({ message, detail, tone = 'info', icon, action, style }: 
     >
       <View style={[styles.content, !isStacked && styles.flexible]}>
         <Icon name={icon ?? TONES[tone].icon} color={color} />
-        <View
-          role={tone === 'danger' ? 'alert' : 'status'}
-          aria-live="polite"
-          style={styles.flexible}
-        >
+        <View role={tone === 'danger' ? 'alert' : 'status'} style={styles.flexible}>
           <Text variant={detail ? 'smallStrong' : 'small'}>{message}</Text>
           {detail ? (
             <Text variant="meta" color="textSecondary">

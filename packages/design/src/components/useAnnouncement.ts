@@ -1,10 +1,13 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Has VoiceOver read each new `text`. iOS lacks the live regions that do this elsewhere. */
+/**
+ * Has VoiceOver or TalkBack read each new `text`. A browser uses `aria-live` instead, which iOS
+ * lacks and which React Native drops from a Text or a list on Android.
+ */
 export function useAnnouncement(text: string | null | undefined) {
   useEffect(() => {
-    if (text && Platform.OS === 'ios') {
+    if (text && Platform.OS !== 'web') {
       AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
     }
   }, [text]);

@@ -1,4 +1,4 @@
-import { Card, IconButton, ProgressBar, space, Text } from '@quintet/design';
+import { Card, IconButton, ProgressBar, space, Text, useAnnouncement } from '@quintet/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { FailureCode } from '../../api/apiError';
@@ -7,10 +7,12 @@ import { LocalFileTile } from './FileTile';
 
 function UploadFailure({ code }: { code: FailureCode }) {
   const { t } = useTranslation();
+  const message = t(`errors.${code}`);
+  useAnnouncement(message);
   return (
-    <View role="alert" aria-live="polite">
+    <View role="alert">
       <Text variant="meta" color="danger">
-        {t(`errors.${code}`)}
+        {message}
       </Text>
       {code === 'unsupported_file_type' && (
         <Text variant="meta" color="textSecondary">
