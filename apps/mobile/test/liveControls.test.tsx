@@ -2,12 +2,11 @@ import type { Huddle } from '@quintet/contracts';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { createSignedInPhone, renderApp, setUpTestServer } from './renderApp';
+import { findButton, pressButton } from './steps';
 
 const TOPIC = 'Should we drop the free tier?';
 
 const server = setUpTestServer();
-
-const findButton = (name: string) => screen.findByRole('button', { name });
 
 async function openHuddle() {
   const { services, token } = await createSignedInPhone(server);
@@ -15,11 +14,11 @@ async function openHuddle() {
   await server.buyCredits(token);
   const body = { id: randomUUID(), clientId: 'other', topic: TOPIC, initialStatus: 'paused' };
   await server.request('POST', '/huddles', { token, body });
-  renderApp(Object.assign(services, { haptics }));
+  const { unmount } = renderApp(Object.assign(services, { haptics }));
   fireEvent.press(await findButton(`Resume ${TOPIC}`));
   await findButton('Talk');
   const getHuddle = () => server.request<Huddle>('GET', `/huddles/${body.id}`, { token });
-  return { getHuddle, haptics, services };
+  return { getHuddle, haptics, services, unmount };
 }
 
 test('pressing the talk button gives a haptic tick', async () => {
@@ -67,4 +66,19 @@ test('an End that does not reach the server leaves the huddle paused, with the r
 
   expect(await screen.findByText(/Can’t reach Quintet/)).toBeOnTheScreen();
   expect(screen.getByText('Paused')).toBeOnTheScreen();
+});
+
+test('a typed message that was not sent survives a restart', async () => {
+  const { services, unmount } = await openHuddle();
+  fireEvent.press(await findButton('Type'));
+  fireEvent.changeText(screen.getByLabelText('Message the panel'), 'What about churn?');
+  fireEvent.press(await findButton('Pause'));
+  await findButton('Resume');
+  unmount();
+
+  renderApp(services);
+  await pressButton(`Resume ${TOPIC}`);
+  await pressButton('Type');
+
+  expect(await screen.findByDisplayValue('What about churn?')).toBeOnTheScreen();
 });

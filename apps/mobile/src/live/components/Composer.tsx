@@ -1,7 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useComposerText } from '../hooks/useComposerText';
 import { useLiveSession, useLiveState } from '../hooks/useLiveState';
-import { useSessionHolder } from '../hooks/useSessionHolder';
 import { MessageField } from './MessageField';
 
 interface ComposerProps {
@@ -16,14 +16,12 @@ interface ComposerProps {
 export function Composer({ placeholder, emptyButton, ...fieldProps }: ComposerProps) {
   const { t } = useTranslation();
   const session = useLiveSession();
-  const { composerTexts } = useSessionHolder();
   const askedAdvisorId = useLiveState(state => state.askedAdvisorId);
   const isTalking = useLiveState(state => state.talkState !== 'idle');
-  const [text, setText] = useState(composerTexts.get(session.huddleId) ?? '');
+  const { text, updateText } = useComposerText(session.huddleId);
 
   function changeText(newText: string) {
-    setText(newText);
-    composerTexts.set(session.huddleId, newText);
+    updateText(newText);
     session.recordInteraction();
   }
 

@@ -2,8 +2,6 @@ import type { LiveSession } from '../liveSession';
 
 /** Holds at most one session, because sessions share the microphone and the player. */
 export interface SessionHolder {
-  /** Typed but unsent text by huddle id. It outlives the session, so leaving loses nothing. */
-  readonly composerTexts: Map<string, string>;
   getSession(): LiveSession | null;
   /** Makes `huddleId` the current session, and runs `command` once the previous one has closed. */
   openSession(huddleId: string, command: (session: LiveSession) => Promise<void>): LiveSession;
@@ -22,7 +20,6 @@ export function createSessionHolder(
   }
 
   return {
-    composerTexts: new Map(),
     getSession: () => currentSession,
     openSession(huddleId, command) {
       if (currentSession?.huddleId !== huddleId) closeSession();
