@@ -1,8 +1,17 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { seedHuddle } from '../../../test/seedHuddle';
+import { loadComposerText, saveComposerText } from '../src/live/composerStorage';
+import { loadDrawing, saveDrawing } from '../src/whiteboard/drawingStorage';
 import { createSignedInPhone, renderApp, setUpTestServer } from './renderApp';
-import { enterTopic, findButton, listAttachments, listHuddles, pressButton } from './steps';
+import {
+  enterTopic,
+  findButton,
+  listAttachments,
+  listHuddles,
+  openLiveHuddle,
+  pressButton,
+} from './steps';
 
 const VERDICT_PATTERN = /you should|recommend|verdict|the best option|the answer is/i;
 
@@ -121,4 +130,16 @@ test('a huddle whose upload ends in the background starts when the user returns'
   expect(await listHuddles(server, token)).toMatchObject([{ status: 'paused' }]);
   services.lifecycle.emit(true);
   expect(await findButton('Pause')).toBeOnTheScreen();
+});
+
+test('a deletion on another device removes the drawing and the typed text', async () => {
+  const { services, token } = await openLiveHuddle(server);
+  const { id } = (await listHuddles(server, token))[0]!;
+  await saveDrawing(services.storage, id, [{ ink: 'black', points: [[1, 1]] }]);
+  await saveComposerText(services.storage, id, 'What about churn?');
+
+  await server.request('DELETE', `/huddles/${id}`, { token });
+
+  await waitFor(async () => expect(await loadDrawing(services.storage, id)).toEqual([]));
+  expect(await loadComposerText(services.storage, id)).toBe('');
 });

@@ -41,5 +41,5 @@ export async function openLiveHuddle(server: TestServer) {
   await server.buyCredits(token);
   renderApp(services);
   await startHuddle();
-  return { services, listAttachments: () => listAttachments(server, token) };
+  return { services, token, listAttachments: () => listAttachments(server, token) };
 }

@@ -11,6 +11,7 @@ import { useHuddleEvents } from '../api/huddles';
 import { useConnection } from '../api/useConnection';
 import { useUserEvents } from '../api/user';
 import { usePendingPurchases } from '../credits/hooks/usePendingPurchases';
+import { useDeletedHuddles } from '../huddles/hooks/useDeletedHuddles';
 import { LiveSessionProvider } from '../live/components/LiveSessionProvider';
 import { useServices } from '../services/ServicesContext';
 import { Sidebar } from './components/Sidebar';
@@ -25,6 +26,7 @@ export function SignedInApp({ startsAtHome }: { startsAtHome: boolean }) {
   useConnection();
   useUserEvents();
   useHuddleEvents();
+  useDeletedHuddles();
   usePendingPurchases();
 
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { watchDeletedHuddles } from '../../src/live/outbox/outbox';
+import { watchDeletedHuddles } from '../../src/huddles/deletedHuddles';
 import { setUpDevices } from './setUpDevices';
 import { TOPIC, type TestDevice } from './testDevice';
 

@@ -13,8 +13,6 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { getFailureCode } from '../../api/apiError';
 import { useDeleteHuddle, useRenameHuddle } from '../../api/huddles';
-import { useServices } from '../../services/ServicesContext';
-import { removeDrawing } from '../../whiteboard/drawingStorage';
 import type { HuddleDialog } from '../hooks/useHuddleDialog';
 import { validateLength } from '../textLength';
 
@@ -98,13 +96,8 @@ function RenameSheet({ huddle, onHidden }: DialogProps) {
 
 function DeleteDialog({ huddle, onHidden, onDeleted }: DialogProps & { onDeleted?: () => void }) {
   const { t } = useTranslation();
-  const { storage } = useServices();
   const deletion = useDeleteHuddle();
   const [isCancelled, setIsCancelled] = useState(false);
-
-  function deleteHuddle() {
-    deletion.mutate(huddle.id, { onSuccess: () => void removeDrawing(storage, huddle.id) });
-  }
 
   return (
     <ConfirmDialog
@@ -117,7 +110,7 @@ function DeleteDialog({ huddle, onHidden, onDeleted }: DialogProps & { onDeleted
       isDestructive
       isLoading={deletion.isPending}
       error={deletion.error && t(`errors.${getFailureCode(deletion.error)}`)}
-      onConfirm={deleteHuddle}
+      onConfirm={() => deletion.mutate(huddle.id)}
       onCancel={() => setIsCancelled(true)}
       onHidden={() => {
         onHidden(null);

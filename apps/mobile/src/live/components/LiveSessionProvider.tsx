@@ -10,7 +10,6 @@ import { createLiveSession } from '../createLiveSession';
 import { createSessionHolder } from '../hooks/sessionHolder';
 import { SessionHolderContext } from '../hooks/useSessionHolder';
 import type { LivePreferences } from '../liveSession';
-import { watchDeletedHuddles } from '../outbox/outbox';
 
 /** The huddle goes on behind these screens. Any other screen pauses it. */
 const HUDDLE_ROUTES: readonly string[] = [
@@ -55,7 +54,6 @@ export function LiveSessionProvider({ children }: { children: ReactNode }) {
   );
 
   useEffect(() => watchPendingStops(api, services.storage), [api, services]);
-  useEffect(() => watchDeletedHuddles(api, services), [api, services]);
 
   useEffect(() => {
     preferencesRef.current = preferences;

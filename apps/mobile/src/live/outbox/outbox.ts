@@ -1,6 +1,4 @@
-import type { Huddle } from '@quintet/contracts';
 import { v4 as createUuid } from 'uuid';
-import type { ApiClient } from '../../api/apiClient';
 import { runExclusive } from '../../common/runExclusive';
 import type { KeyValueStorage, Services } from '../../services';
 import {
@@ -47,25 +45,18 @@ async function readRecord(storage: KeyValueStorage, key: string): Promise<Outbox
   return JSON.parse((await storage.getItem(key)) ?? 'null') as OutboxRecord | null;
 }
 
-/** Removes the unsent words and recordings of each huddle that is deleted, on any device. */
-export function watchDeletedHuddles(
-  { socket }: ApiClient,
-  { files, storage }: OutboxOptions['services']
-): () => void {
-  async function removeOutbox(key: string) {
+/** Removes the stored outbox of `huddleId` with its recordings. */
+export function removeOutbox(
+  { files, storage }: OutboxOptions['services'],
+  huddleId: string
+): Promise<void> {
+  return runExclusive(storage, async () => {
+    const key = getStorageKey(huddleId);
     const record = await readRecord(storage, key);
     if (!record) return;
     await storage.removeItem(key);
     await Promise.all(listFiles(record.state).map(file => files.remove(file)));
-  }
-  function handleStatus({ id, deletedAt }: Huddle) {
-    if (deletedAt)
-      runExclusive(storage, () => removeOutbox(getStorageKey(id))).catch(() => undefined);
-  }
-  socket.on('status', handleStatus);
-  return () => {
-    socket.off('status', handleStatus);
-  };
+  });
 }
 
 /** Keeps one huddle's outbox in memory, and a copy in storage that survives a restart. */
