@@ -12,7 +12,6 @@ import {
 import { getLaunchOptions } from './support/chromium';
 import { expect, test } from './support/fixtures';
 import {
-  getButton,
   getTranscript,
   sendMessage,
   SILENCE_FILE,
@@ -20,6 +19,7 @@ import {
   TOPIC,
   waitForFloor,
 } from './support/live';
+import { getButton } from './support/locators';
 
 const LIMIT_MESSAGE = 'A huddle can have up to 10 attachments';
 const UPLOAD_ROUTE = { method: 'POST', path: '/attachments$' } as const;

@@ -3,7 +3,8 @@ import { limits } from '@quintet/contracts';
 import sharp from 'sharp';
 import { attachFiles, listAttachments } from './support/attachments';
 import { expect, test } from './support/fixtures';
-import { getButton, startHuddle } from './support/live';
+import { startHuddle } from './support/live';
+import { getButton } from './support/locators';
 
 /** Counts the wake locks that the page holds, in `document.body.dataset.wakeLockCount`. */
 async function trackWakeLocks(page: Page) {

@@ -1,13 +1,7 @@
 import { getLaunchOptions } from './support/chromium';
 import { expect, test } from './support/fixtures';
-import {
-  getButton,
-  getHuddle,
-  LONG_SEGMENT_MS,
-  SILENCE_FILE,
-  startHuddle,
-  TOPIC,
-} from './support/live';
+import { getHuddle, LONG_SEGMENT_MS, SILENCE_FILE, startHuddle, TOPIC } from './support/live';
+import { getButton } from './support/locators';
 
 const CAR_TOUCH_TARGET = 88;
 

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 import type { Credits } from '@quintet/contracts';
 import { seedHuddle } from '../test/seedHuddle';
 import { expect, test } from './support/fixtures';
-import { buyPack, getButton, reloadOffline } from './support/huddles';
+import { buyPack, reloadOffline } from './support/huddles';
+import { getButton } from './support/locators';
 import { routeJson, SAMPLE_LEDGER } from './support/sampleData';
 
 const getBalance = (page: Page) => page.getByTestId('balance');

@@ -1,6 +1,7 @@
 import { seedHuddle } from '../test/seedHuddle';
 import { expect, test } from './support/fixtures';
-import { getButton, getHuddleRow, listHuddles, reloadOffline, swipeLeft } from './support/huddles';
+import { getHuddleRow, listHuddles, reloadOffline, swipeLeft } from './support/huddles';
+import { getButton } from './support/locators';
 
 test('a starter opens New Huddle with its topic and goal', async ({ account: _account, page }) => {
   await page.goto('/app/');

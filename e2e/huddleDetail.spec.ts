@@ -3,7 +3,8 @@ import type { Huddle, Perspectives, TurnPage } from '@quintet/contracts';
 import { readFile } from 'node:fs/promises';
 import { seedHuddle } from '../test/seedHuddle';
 import { expect, test as base } from './support/fixtures';
-import { getButton, getHuddleRow, listHuddles, reloadOffline } from './support/huddles';
+import { getHuddleRow, listHuddles, reloadOffline } from './support/huddles';
+import { getButton } from './support/locators';
 import { routeLongTranscript } from './support/sampleData';
 
 const TOPIC = 'Should we drop the <b>free</b> tier?';

@@ -6,7 +6,6 @@ import {
   blockAutoplay,
   denyMicrophone,
   getAdvisorRows,
-  getButton,
   getHuddle,
   getStatus,
   getTranscript,
@@ -18,6 +17,7 @@ import {
   TOPIC,
   waitForFloor,
 } from './support/live';
+import { getButton } from './support/locators';
 
 const MINUTE_MS = 60_000;
 

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { AttachmentList } from '@quintet/contracts';
 import { expect, test } from './support/fixtures';
-import { attachNotes, buyPack, getButton, listHuddles } from './support/huddles';
+import { attachNotes, buyPack, listHuddles } from './support/huddles';
+import { getButton } from './support/locators';
 
 const TOPIC = 'Should we drop the free tier?';
 

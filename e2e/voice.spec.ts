@@ -4,7 +4,6 @@ import { getLaunchOptions } from './support/chromium';
 import { expect, test, type Account } from './support/fixtures';
 import {
   getAdvisorRows,
-  getButton,
   getHuddle,
   getStatus,
   getTranscript,
@@ -16,6 +15,7 @@ import {
   startHuddle,
   waitForFloor,
 } from './support/live';
+import { getButton } from './support/locators';
 
 test.use({ launchOptions: getLaunchOptions(SENTENCE_FILE) });
 

@@ -2,13 +2,13 @@ import { drawStroke, getCanvas, getInkAt, listAttachments } from './support/atta
 import { getLaunchOptions } from './support/chromium';
 import { expect, test } from './support/fixtures';
 import {
-  getButton,
   getTranscript,
   LONG_SEGMENT_MS,
   SILENCE_FILE,
   startHuddle,
   waitForFloor,
 } from './support/live';
+import { getButton } from './support/locators';
 
 test.use({ launchOptions: getLaunchOptions(SILENCE_FILE) });
 

@@ -14,14 +14,8 @@ import {
 } from '../support/attachments';
 import { getLaunchOptions } from '../support/chromium';
 import { expect, test } from '../support/fixtures';
-import {
-  getButton,
-  getTranscript,
-  SILENCE_FILE,
-  startHuddle,
-  TOPIC,
-  waitForFloor,
-} from '../support/live';
+import { getTranscript, SILENCE_FILE, startHuddle, TOPIC, waitForFloor } from '../support/live';
+import { getButton } from '../support/locators';
 import { capture } from './capture';
 
 const UPLOAD_ROUTE = { method: 'POST', path: '/attachments$' } as const;

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { getLaunchOptions } from '../support/chromium';
 import { expect, test } from '../support/fixtures';
-import { getButton, LONG_SEGMENT_MS, SILENCE_FILE, TOPIC } from '../support/live';
+import { LONG_SEGMENT_MS, SILENCE_FILE, TOPIC } from '../support/live';
+import { getButton } from '../support/locators';
 import { capture } from './capture';
 
 const LANDSCAPE_LAYOUT = {

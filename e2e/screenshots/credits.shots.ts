@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
-import { buyPack, getButton } from '../support/huddles';
+import { buyPack } from '../support/huddles';
+import { getButton } from '../support/locators';
 import { routeJson, SAMPLE_LEDGER } from '../support/sampleData';
 import { captureWithText } from './captureWithText';
 

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { Huddle } from '@quintet/contracts';
 import { expect, test } from '../support/fixtures';
-import { attachNotes, getButton } from '../support/huddles';
+import { attachNotes } from '../support/huddles';
+import { getButton } from '../support/locators';
 import {
   LONG_TITLE,
   routeJson,

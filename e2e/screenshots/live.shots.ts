@@ -4,7 +4,6 @@ import { expect, test } from '../support/fixtures';
 import {
   blockAutoplay,
   denyMicrophone,
-  getButton,
   getHuddle,
   getStatus,
   getTranscript,
@@ -15,6 +14,7 @@ import {
   TOPIC,
   waitForFloor,
 } from '../support/live';
+import { getButton } from '../support/locators';
 import { capture } from './capture';
 
 const KEYBOARD_LAYOUT = {

@@ -1,7 +1,8 @@
 import { FIXED_TRANSCRIPT } from '../../test/testServer';
 import { getLaunchOptions } from '../support/chromium';
 import { expect, test } from '../support/fixtures';
-import { getButton, SENTENCE_FILE, startHuddle, waitForFloor } from '../support/live';
+import { SENTENCE_FILE, startHuddle, waitForFloor } from '../support/live';
+import { getButton } from '../support/locators';
 import { capture } from './capture';
 
 test.use({ launchOptions: getLaunchOptions(SENTENCE_FILE) });

@@ -3,7 +3,7 @@ import type { Attachment, AttachmentList } from '@quintet/contracts';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, type Account } from './fixtures';
-import { getButton } from './live';
+import { getButton } from './locators';
 
 export interface TestFile {
   name: string;
@@ -69,7 +69,7 @@ export async function listAttachments(account: Account, huddleId: string): Promi
 }
 
 /** Chooses files in the attach sheet, which must be open. */
-export async function chooseFiles(page: Page, files: TestFile[]) {
+async function chooseFiles(page: Page, files: TestFile[]) {
   const fileChooser = page.waitForEvent('filechooser');
   await page
     .getByRole('dialog')

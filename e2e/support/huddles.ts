@@ -2,12 +2,10 @@ import type { Locator, Page } from '@playwright/test';
 import type { Huddle, HuddlePage } from '@quintet/contracts';
 import type { TestServer } from '../../test/testServer';
 import { expect, type Account } from './fixtures';
+import { getButton } from './locators';
 
 /** Matches the HTTP API and the socket, but not the web client's own files. */
 const API_PATHS = '^/(huddles|credits|me|capabilities|socket\\.io)';
-
-export const getButton = (scope: Page | Locator, name: string) =>
-  scope.getByRole('button', { name, exact: true });
 
 /** The part of a Home row that opens Huddle Detail. Its name is "TITLE, STATUS, FACTS". */
 export const getHuddleRow = (page: Page, title: string) =>

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Huddle, Turn, TurnPage } from '@quintet/contracts';
 import path from 'node:path';
 import { expect, type Account } from './fixtures';
+import { getButton } from './locators';
 
 export const TOPIC = 'Should we drop the free tier for a 14-day trial?';
 
@@ -11,10 +12,6 @@ export const SILENCE_FILE = path.resolve(__dirname, '../audio/silence.wav');
 
 /** A segment of this length keeps an advisor speaking until the test moves on. */
 export const LONG_SEGMENT_MS = 120_000;
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export function getStatus(page: Page) {
   return page.getByTestId('live-status');
