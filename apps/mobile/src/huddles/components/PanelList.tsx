@@ -1,7 +1,8 @@
 import { limits } from '@quintet/contracts';
-import { AdvisorAvatar, ListGroup, ListRow, SectionLabel, Text, space } from '@quintet/design';
+import { ListGroup, SectionLabel, space } from '@quintet/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AdvisorListRow } from '../../common/components/AdvisorListRow';
 
 export function PanelList() {
   const { t } = useTranslation();
@@ -10,20 +11,7 @@ export function PanelList() {
       <SectionLabel>{t('huddles.form.panelTitle')}</SectionLabel>
       <ListGroup>
         {limits.AdvisorId.enum.map(advisorId => (
-          <ListRow
-            key={advisorId}
-            leading={<AdvisorAvatar advisorId={advisorId} />}
-            title={
-              <>
-                {t(`advisors.${advisorId}.name`)}{' '}
-                <Text variant="smallStrong" color={advisorId}>
-                  {t(`advisors.${advisorId}.role`)}
-                </Text>
-              </>
-            }
-            subtitle={t(`advisors.${advisorId}.stance`)}
-            style={styles.row}
-          />
+          <AdvisorListRow key={advisorId} advisorId={advisorId} style={styles.row} />
         ))}
       </ListGroup>
     </View>

@@ -1,25 +1,16 @@
 import { limits, type AdvisorId } from '@quintet/contracts';
-import { AdvisorAvatar, Icon, ListGroup, ListRow, Sheet, Text } from '@quintet/design';
+import { Icon, ListGroup, Sheet } from '@quintet/design';
 import { useTranslation } from 'react-i18next';
+import { AdvisorListRow } from '../../common/components/AdvisorListRow';
 import { useAskToggle } from '../hooks/useAskToggle';
 
 function AdvisorOption({ advisorId, onClose }: { advisorId: AdvisorId; onClose: () => void }) {
-  const { t } = useTranslation();
   const { isAsked, toggleAsk } = useAskToggle(advisorId);
   return (
-    <ListRow
+    <AdvisorListRow
+      advisorId={advisorId}
       role="radio"
       aria-checked={isAsked}
-      leading={<AdvisorAvatar advisorId={advisorId} />}
-      title={
-        <>
-          {t(`advisors.${advisorId}.name`)}{' '}
-          <Text variant="meta" color={advisorId}>
-            {t(`advisors.${advisorId}.role`)}
-          </Text>
-        </>
-      }
-      subtitle={t(`advisors.${advisorId}.stance`)}
       trailing={isAsked && <Icon name="check" color="accent" />}
       onPress={() => {
         toggleAsk();

@@ -1,6 +1,7 @@
 import { layout, space, useFontScale, useIsLargeText, useIsWide } from '@quintet/design';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { TranscriptSkeleton } from '../../transcript/TranscriptSkeleton';
 import { selectPausedPhase } from '../hooks/liveSelectors';
 import { stopToggledTalk } from '../hooks/tapTalk';
 import { useEndHuddle } from '../hooks/useEndHuddle';
@@ -15,7 +16,6 @@ import { ModeBanner } from './ModeBanner';
 import { PanelColumn } from './PanelColumn';
 import { StatusLine } from './StatusLine';
 import { Transcript } from './Transcript';
-import { TranscriptSkeleton } from './TranscriptSkeleton';
 
 const MIN_REGULAR_HEIGHT = 660;
 const MIN_COMPACT_HEIGHT = 420;
@@ -77,7 +77,7 @@ export function LiveRoom() {
           {hasArc && <AdvisorArc isCompact={density === 'compact'} />}
           {!hasPanelColumn && !isPaused && <StatusLine />}
           {isLoading ? (
-            <TranscriptSkeleton />
+            <TranscriptSkeleton style={styles.skeleton} />
           ) : (
             <Transcript isDraftHidden={isDraftOpen} onEditDraft={openDraft} />
           )}
@@ -100,4 +100,5 @@ const styles = StyleSheet.create({
   center: { flex: 1, alignItems: 'center' },
   wideCenter: { paddingTop: space.sm },
   conversation: { flex: 1, width: '100%', maxWidth: layout.contentWidth },
+  skeleton: { flex: 1, justifyContent: 'flex-end', padding: layout.gutter, overflow: 'hidden' },
 });

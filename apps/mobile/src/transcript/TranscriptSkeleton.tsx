@@ -1,6 +1,6 @@
-import { layout, radius, Skeleton, SkeletonGroup, space } from '@quintet/design';
+import { radius, Skeleton, SkeletonGroup, space } from '@quintet/design';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 function TurnSkeleton() {
   return (
@@ -15,10 +15,10 @@ function TurnSkeleton() {
   );
 }
 
-export function TranscriptSkeleton() {
+export function TranscriptSkeleton({ style }: Pick<ViewProps, 'style'>) {
   const { t } = useTranslation();
   return (
-    <SkeletonGroup label={t('common.loading')} style={styles.transcript}>
+    <SkeletonGroup label={t('common.loading')} style={[styles.transcript, style]}>
       <View style={styles.bubble}>
         <Skeleton width="70%" height={48} borderRadius={radius.md} />
       </View>
@@ -29,13 +29,7 @@ export function TranscriptSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  transcript: {
-    flex: 1,
-    justifyContent: 'flex-end',
-    gap: space.xl,
-    padding: layout.gutter,
-    overflow: 'hidden',
-  },
+  transcript: { gap: space.xl },
   bubble: { alignItems: 'flex-end' },
   turn: { flexDirection: 'row', gap: space.md },
   lines: { flex: 1, gap: 10 },
