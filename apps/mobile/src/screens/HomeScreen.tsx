@@ -20,12 +20,12 @@ import { QueryFallback } from '../common/components/QueryFallback';
 import { useNow } from '../common/hooks/useNow';
 import { usePagedListProps } from '../common/hooks/usePagedListProps';
 import { BalanceChip } from '../credits/components/BalanceChip';
-import { CarAudioButton } from '../huddles/components/CarAudioButton';
-import { FirstHuddlePrompt } from '../huddles/components/FirstHuddlePrompt';
+import { CarAudioButton } from '../huddles/components/home/CarAudioButton';
+import { FirstHuddlePrompt } from '../huddles/components/home/FirstHuddlePrompt';
+import { HuddleListSkeleton } from '../huddles/components/home/HuddleListSkeleton';
+import { HuddleRow } from '../huddles/components/home/HuddleRow';
+import { SearchField } from '../huddles/components/home/SearchField';
 import { HuddleDialogs } from '../huddles/components/HuddleDialogs';
-import { HuddleListSkeleton } from '../huddles/components/HuddleListSkeleton';
-import { HuddleRow } from '../huddles/components/HuddleRow';
-import { SearchField } from '../huddles/components/SearchField';
 import { useHuddleDialog } from '../huddles/hooks/useHuddleDialog';
 import { useHuddleSearch } from '../huddles/hooks/useHuddleSearch';
 

@@ -2,10 +2,10 @@ import { layout, space, useTheme } from '@quintet/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { selectIsPanelBusy } from '../../live/hooks/liveSelectors';
 import { useLiveSession, useLiveState } from '../../live/hooks/useLiveState';
 import { useMicrophoneLevel } from '../../live/hooks/useMicrophoneLevel';
 import { useTalkPress } from '../../live/hooks/useTalkPress';
+import { selectIsPanelBusy } from '../../live/liveSelectors';
 import { CarButton } from './CarButton';
 
 /** Fills the talk button from its bottom edge as the voice gets louder. */

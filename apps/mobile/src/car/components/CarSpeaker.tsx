@@ -1,11 +1,11 @@
 import { AdvisorAvatar, radius, Spinner, Text, useTheme, Waveform } from '@quintet/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { selectCurrentAdvisorId } from '../../live/hooks/liveSelectors';
-import { useScreenAnnouncement } from '../../live/hooks/useScreenAnnouncement';
 import { useCredits } from '../../live/hooks/useCredits';
 import { useLiveState } from '../../live/hooks/useLiveState';
 import { useLiveStatus } from '../../live/hooks/useLiveStatus';
+import { useScreenAnnouncement } from '../../live/hooks/useScreenAnnouncement';
+import { selectCurrentAdvisorId } from '../../live/liveSelectors';
 
 const MAX_PICTURE_SIZE = 112;
 const MIN_PICTURE_SIZE = 48;

@@ -2,9 +2,9 @@ import { limits, type AdvisorId } from '@quintet/contracts';
 import { AdvisorAvatar, layout, radius, space, Text, Touchable } from '@quintet/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { selectAdvisorState, selectIsActive } from '../hooks/liveSelectors';
 import { useAskToggle } from '../hooks/useAskToggle';
 import { useLiveState } from '../hooks/useLiveState';
+import { selectAdvisorState, selectIsActive } from '../liveSelectors';
 import { MAX_BAR_FONT_SCALE } from './barFontScale';
 
 /** How far each advisor sits below the top of the arc. */

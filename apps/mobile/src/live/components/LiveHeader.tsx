@@ -2,10 +2,10 @@ import { IconButton, layout, radius, space, Text, Touchable, useTheme } from '@q
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { selectIsActive } from '../hooks/liveSelectors';
 import { useCredits } from '../hooks/useCredits';
 import { useElapsedTime } from '../hooks/useElapsedTime';
 import { useLiveSession, useLiveState } from '../hooks/useLiveState';
+import { selectIsActive } from '../liveSelectors';
 import { MAX_BAR_FONT_SCALE } from './barFontScale';
 
 function Meter() {

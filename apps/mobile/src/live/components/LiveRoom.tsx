@@ -2,20 +2,20 @@ import { layout, space, useFontScale, useIsLargeText, useIsWide } from '@quintet
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TranscriptSkeleton } from '../../transcript/TranscriptSkeleton';
-import { selectPausedPhase } from '../hooks/liveSelectors';
-import { stopToggledTalk } from '../hooks/tapTalk';
 import { useEndHuddle } from '../hooks/useEndHuddle';
 import { useLiveSession, useLiveState } from '../hooks/useLiveState';
 import { useTalkKey } from '../hooks/useTalkKey';
+import { selectPausedPhase } from '../liveSelectors';
+import { stopToggledTalk } from '../tapTalk';
 import { AdvisorArc } from './AdvisorArc';
 import { BannerStack } from './BannerStack';
-import { Controls, type Density } from './Controls';
+import { Controls, type Density } from './controls/Controls';
 import { LiveHeader } from './LiveHeader';
 import { LoadFailure } from './LoadFailure';
 import { ModeBanner } from './ModeBanner';
 import { PanelColumn } from './PanelColumn';
 import { StatusLine } from './StatusLine';
-import { Transcript } from './Transcript';
+import { Transcript } from './transcript/Transcript';
 
 const MIN_REGULAR_HEIGHT = 660;
 const MIN_COMPACT_HEIGHT = 420;

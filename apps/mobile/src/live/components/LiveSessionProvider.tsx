@@ -7,9 +7,9 @@ import type { StackParams } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { watchPendingStops } from '../connection/pendingStops';
 import { createLiveSession } from '../createLiveSession';
-import { createSessionHolder } from '../hooks/sessionHolder';
 import { SessionHolderContext } from '../hooks/useSessionHolder';
 import type { LivePreferences } from '../liveSession';
+import { createSessionHolder } from '../sessionHolder';
 
 /** The huddle goes on behind these screens. Any other screen pauses it. */
 const HUDDLE_ROUTES: readonly string[] = [

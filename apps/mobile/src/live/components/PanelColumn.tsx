@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAttachments } from '../../api/attachments';
 import { AttachmentList } from '../../attachments/components/AttachmentList';
-import { selectAdvisorState, selectIsActive } from '../hooks/liveSelectors';
 import { useAskToggle } from '../hooks/useAskToggle';
 import { useLiveSession, useLiveState } from '../hooks/useLiveState';
+import { selectAdvisorState, selectIsActive } from '../liveSelectors';
 import type { LiveState } from '../liveState';
 
 function selectActivityKey(state: LiveState, advisorId: AdvisorId) {

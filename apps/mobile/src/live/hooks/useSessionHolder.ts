@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import type { SessionHolder } from './sessionHolder';
+import type { SessionHolder } from '../sessionHolder';
 
 export const SessionHolderContext = createContext<SessionHolder | null>(null);
 

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useServices } from '../../services/ServicesContext';
-import { selectIsActive } from './liveSelectors';
+import { selectIsActive } from '../liveSelectors';
 import { useLiveSession, useLiveState } from './useLiveState';
 
 /** Makes Space a second talk button while the screen is in front and the user can talk. */

@@ -2,7 +2,7 @@ import type { TouchableProps } from '@quintet/design';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/ServicesContext';
-import { tapTalk } from './tapTalk';
+import { tapTalk } from '../tapTalk';
 import { useLiveSession, useLiveState } from './useLiveState';
 
 /** A thumb drifts during a long hold. */

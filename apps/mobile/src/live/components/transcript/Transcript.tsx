@@ -2,10 +2,10 @@ import { Chip, getKeyProps, layout, scrimColor, space, Spinner, useTheme } from 
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, StyleSheet, View, type ListRenderItem } from 'react-native';
-import { buildTranscriptRows, type TranscriptRow } from '../../transcript/transcriptRows';
-import { TurnRow } from '../../transcript/TurnRow';
-import { useScreenAnnouncement } from '../hooks/useScreenAnnouncement';
-import { useLiveSession, useLiveState } from '../hooks/useLiveState';
+import { buildTranscriptRows, type TranscriptRow } from '../../../transcript/transcriptRows';
+import { TurnRow } from '../../../transcript/TurnRow';
+import { useLiveSession, useLiveState } from '../../hooks/useLiveState';
+import { useScreenAnnouncement } from '../../hooks/useScreenAnnouncement';
 import { EdgeFade } from './EdgeFade';
 import { PendingTurns, type PendingTurnsProps } from './PendingTurns';
 

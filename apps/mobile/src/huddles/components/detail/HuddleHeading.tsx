@@ -2,11 +2,11 @@ import type { Huddle } from '@quintet/contracts';
 import { Text, space } from '@quintet/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { OfflineBanner } from '../../common/components/OfflineBanner';
-import { useNow } from '../../common/hooks/useNow';
-import { formatDay } from '../../common/relativeTime';
-import { formatHuddleFacts } from '../huddleFacts';
-import { StatusLine } from './StatusLine';
+import { OfflineBanner } from '../../../common/components/OfflineBanner';
+import { useNow } from '../../../common/hooks/useNow';
+import { formatDay } from '../../../common/relativeTime';
+import { formatHuddleFacts } from '../../huddleFacts';
+import { StatusLine } from '../StatusLine';
 
 /** A longer title would fill a phone's screen in the title style. */
 const LONG_TITLE_LENGTH = 60;

@@ -1,4 +1,4 @@
-import type { LiveSession } from '../liveSession';
+import type { LiveSession } from './liveSession';
 import { createSessionHolder } from './sessionHolder';
 
 const flushPromises = () => new Promise(resolve => setImmediate(resolve));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useComposerText } from '../hooks/useComposerText';
-import { useLiveSession, useLiveState } from '../hooks/useLiveState';
+import { useComposerText } from '../../hooks/useComposerText';
+import { useLiveSession, useLiveState } from '../../hooks/useLiveState';
 import { MessageField } from './MessageField';
 
 interface ComposerProps {

@@ -1,7 +1,7 @@
 import { Chip, space, useFontScale, type ChipProps } from '@quintet/design';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { MAX_BAR_FONT_SCALE } from './barFontScale';
+import { MAX_BAR_FONT_SCALE } from '../barFontScale';
 
 /** Below this width, a row of chips fits only without its icons. */
 const MIN_WIDTH_FOR_ICONS = 360;

@@ -3,7 +3,7 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useServices } from '../../services/ServicesContext';
+import { useServices } from '../../../services/ServicesContext';
 
 const THRESHOLD_PT = 72;
 

@@ -1,4 +1,4 @@
-import type { LiveSession } from '../liveSession';
+import type { LiveSession } from './liveSession';
 
 /** Holds at most one session, because sessions share the microphone and the player. */
 export interface SessionHolder {

@@ -2,10 +2,10 @@ import { Banner, space } from '@quintet/design';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getFailureCode } from '../../api/apiError';
-import { useUpdateUser } from '../../api/user';
-import { selectIsPanelBusy } from '../hooks/liveSelectors';
-import { useLiveSession, useLiveState } from '../hooks/useLiveState';
+import { getFailureCode } from '../../../api/apiError';
+import { useUpdateUser } from '../../../api/user';
+import { useLiveSession, useLiveState } from '../../hooks/useLiveState';
+import { selectIsPanelBusy } from '../../liveSelectors';
 import { ChipRow, RowChip } from './ChipRow';
 
 /** Fits either label, so that the neighbouring chips stay under the thumb. */

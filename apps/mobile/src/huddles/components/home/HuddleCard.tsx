@@ -13,12 +13,12 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useApi } from '../../api/ApiContext';
-import { useIsOnline } from '../../api/useIsOnline';
-import { formatRelativeTime } from '../../common/relativeTime';
-import { formatDuration } from '../duration';
-import { joinFacts } from '../huddleFacts';
-import { StatusLine } from './StatusLine';
+import { useApi } from '../../../api/ApiContext';
+import { useIsOnline } from '../../../api/useIsOnline';
+import { formatRelativeTime } from '../../../common/relativeTime';
+import { formatDuration } from '../../duration';
+import { joinFacts } from '../../huddleFacts';
+import { StatusLine } from '../StatusLine';
 
 export type HuddleAction = 'open' | 'resume' | 'options' | 'delete';
 

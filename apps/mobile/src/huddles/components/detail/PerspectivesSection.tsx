@@ -1,9 +1,9 @@
 import { limits, type Huddle } from '@quintet/contracts';
 import { AdvisorRing, Banner, EmptyState, ErrorState, Text } from '@quintet/design';
 import { useTranslation } from 'react-i18next';
-import { getFailureCode } from '../../api/apiError';
-import { usePerspectives, useRetryPerspectives } from '../../api/perspectives';
-import { QueryFallback } from '../../common/components/QueryFallback';
+import { getFailureCode } from '../../../api/apiError';
+import { usePerspectives, useRetryPerspectives } from '../../../api/perspectives';
+import { QueryFallback } from '../../../common/components/QueryFallback';
 import { DiscussionPoints } from './DiscussionPoints';
 import { PerspectiveCard } from './PerspectiveCard';
 

@@ -2,10 +2,10 @@ import { Banner, Button, Notice, space } from '@quintet/design';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useScreenAnnouncement } from '../hooks/useScreenAnnouncement';
-import type { EndCommand } from '../hooks/useEndHuddle';
-import { useLiveSession } from '../hooks/useLiveState';
-import { usePauseNotice, type PausedPhase } from '../hooks/usePauseNotice';
+import type { EndCommand } from '../../hooks/useEndHuddle';
+import { useLiveSession } from '../../hooks/useLiveState';
+import { usePauseNotice, type PausedPhase } from '../../hooks/usePauseNotice';
+import { useScreenAnnouncement } from '../../hooks/useScreenAnnouncement';
 
 interface PausePanelProps {
   phase: PausedPhase;

@@ -3,16 +3,16 @@ import { NavigationContainer } from '@react-navigation/native';
 import { act, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createStore } from 'zustand';
-import { buildTurn } from '../../../test/huddleRecords';
-import '../../i18n';
-import { TurnMeta } from '../../transcript/TurnMeta';
-import { LiveSessionContext } from '../hooks/useLiveState';
-import type { LiveSession } from '../liveSession';
-import type { LiveState } from '../liveState';
+import { buildTurn } from '../../../../test/huddleRecords';
+import '../../../i18n';
+import { TurnMeta } from '../../../transcript/TurnMeta';
+import { LiveSessionContext } from '../../hooks/useLiveState';
+import type { LiveSession } from '../../liveSession';
+import type { LiveState } from '../../liveState';
 import { Transcript } from './Transcript';
 
 // Each advisor row draws one TurnMeta, so its calls are the rows that render.
-jest.mock('../../transcript/TurnMeta', () => ({ TurnMeta: jest.fn(() => null) }));
+jest.mock('../../../transcript/TurnMeta', () => ({ TurnMeta: jest.fn(() => null) }));
 
 const EARLIER_TURNS = [
   buildTurn({ id: 'topic' }),

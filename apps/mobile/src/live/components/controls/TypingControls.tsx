@@ -1,7 +1,7 @@
 import { IconButton } from '@quintet/design';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../services/ServicesContext';
-import { useLiveState } from '../hooks/useLiveState';
+import { useServices } from '../../../services/ServicesContext';
+import { useLiveState } from '../../hooks/useLiveState';
 import { ChipRow, RowChip } from './ChipRow';
 import { Composer } from './Composer';
 import { HuddleChips, RoundChip } from './HuddleChips';

@@ -2,9 +2,9 @@ import type { Speaker } from '@quintet/contracts';
 import { EmptyState, space } from '@quintet/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { TranscriptQuery } from '../../api/turns';
-import { QueryFallback } from '../../common/components/QueryFallback';
-import { TranscriptSkeleton } from '../../transcript/TranscriptSkeleton';
+import type { TranscriptQuery } from '../../../api/turns';
+import { QueryFallback } from '../../../common/components/QueryFallback';
+import { TranscriptSkeleton } from '../../../transcript/TranscriptSkeleton';
 
 interface TranscriptStatusProps {
   transcript: TranscriptQuery;

@@ -1,9 +1,9 @@
 import { Icon, radius, Touchable, useTheme } from '@quintet/design';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useLiveState } from '../hooks/useLiveState';
-import { useMicrophoneLevel } from '../hooks/useMicrophoneLevel';
-import { useTalkPress } from '../hooks/useTalkPress';
+import { useLiveState } from '../../hooks/useLiveState';
+import { useMicrophoneLevel } from '../../hooks/useMicrophoneLevel';
+import { useTalkPress } from '../../hooks/useTalkPress';
 
 function LevelHalo({ restingScale }: { restingScale: number }) {
   const { colors } = useTheme();

@@ -11,7 +11,7 @@ import {
 } from '@quintet/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useLiveState } from '../hooks/useLiveState';
+import { useLiveState } from '../../hooks/useLiveState';
 import { HuddleChips } from './HuddleChips';
 import { TalkButton } from './TalkButton';
 

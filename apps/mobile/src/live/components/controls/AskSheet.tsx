@@ -1,8 +1,8 @@
 import { limits, type AdvisorId } from '@quintet/contracts';
 import { Icon, ListGroup, Sheet } from '@quintet/design';
 import { useTranslation } from 'react-i18next';
-import { AdvisorListRow } from '../../common/components/AdvisorListRow';
-import { useAskToggle } from '../hooks/useAskToggle';
+import { AdvisorListRow } from '../../../common/components/AdvisorListRow';
+import { useAskToggle } from '../../hooks/useAskToggle';
 
 function AdvisorOption({ advisorId, onClose }: { advisorId: AdvisorId; onClose: () => void }) {
   const { isAsked, toggleAsk } = useAskToggle(advisorId);

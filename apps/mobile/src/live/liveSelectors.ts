@@ -1,6 +1,6 @@
 import type { AdvisorId } from '@quintet/contracts';
 import type { AdvisorState } from '@quintet/design';
-import type { LiveState } from '../liveState';
+import type { LiveState } from './liveState';
 
 export const selectIsActive = (state: LiveState) => state.phase.name === 'active';
 

@@ -1,11 +1,11 @@
 import { radius, space, Text, Touchable, Waveform } from '@quintet/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TurnMeta } from '../../transcript/TurnMeta';
-import { UserBubble } from '../../transcript/UserBubble';
-import { selectIsPanelBusy } from '../hooks/liveSelectors';
-import { useLiveState } from '../hooks/useLiveState';
-import type { Draft, LiveState } from '../liveState';
+import { TurnMeta } from '../../../transcript/TurnMeta';
+import { UserBubble } from '../../../transcript/UserBubble';
+import { useLiveState } from '../../hooks/useLiveState';
+import { selectIsPanelBusy } from '../../liveSelectors';
+import type { Draft, LiveState } from '../../liveState';
 
 /** Audio without text may be a cough or an echo, so it shows only while the user has the floor. */
 function selectVisibleDraft(state: LiveState): Draft | null {

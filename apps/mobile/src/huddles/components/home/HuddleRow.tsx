@@ -1,8 +1,8 @@
 import type { Huddle } from '@quintet/contracts';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useRef } from 'react';
-import { useOpenHuddle } from '../../live/hooks/useOpenHuddle';
-import type { OpenHuddleDialog } from '../hooks/useHuddleDialog';
+import { useOpenHuddle } from '../../../live/hooks/useOpenHuddle';
+import type { OpenHuddleDialog } from '../../hooks/useHuddleDialog';
 import { HuddleCard, type HuddleAction } from './HuddleCard';
 import { SwipeToDelete } from './SwipeToDelete';
 

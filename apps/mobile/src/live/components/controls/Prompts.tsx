@@ -2,10 +2,10 @@ import { AdvisorAvatar, Banner, Chip, space } from '@quintet/design';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { selectIsPanelBusy, selectIsReconnecting } from '../hooks/liveSelectors';
-import { useCredits } from '../hooks/useCredits';
-import { useLiveSession, useLiveState } from '../hooks/useLiveState';
-import { MAX_BAR_FONT_SCALE } from './barFontScale';
+import { useCredits } from '../../hooks/useCredits';
+import { useLiveSession, useLiveState } from '../../hooks/useLiveState';
+import { selectIsPanelBusy, selectIsReconnecting } from '../../liveSelectors';
+import { MAX_BAR_FONT_SCALE } from '../barFontScale';
 
 /** `onType` is absent where the text field is already on screen. */
 function ConnectionBanner({ onType }: { onType?: () => void }) {

@@ -1,4 +1,4 @@
-import type { LiveSession } from '../liveSession';
+import type { LiveSession } from './liveSession';
 
 export function tapTalk(session: LiveSession) {
   session.pressTalk();

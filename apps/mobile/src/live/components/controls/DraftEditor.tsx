@@ -1,9 +1,9 @@
 import { Button, SectionLabel, space } from '@quintet/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { selectIsActive } from '../hooks/liveSelectors';
-import { useLiveSession, useLiveState } from '../hooks/useLiveState';
-import { MAX_BAR_FONT_SCALE } from './barFontScale';
+import { useLiveSession, useLiveState } from '../../hooks/useLiveState';
+import { selectIsActive } from '../../liveSelectors';
+import { MAX_BAR_FONT_SCALE } from '../barFontScale';
 import { MessageField } from './MessageField';
 
 /** Takes the place of the controls, so that it stays above the keyboard. */
