@@ -57,6 +57,8 @@ CREATE TABLE rounds (
     -- A skip continues the skipped round: it inherits that round's seed and played turns.
     seed             uuid NOT NULL,
     prior_turn_count integer NOT NULL,
+    -- An advisor who was skipped before any segment was played, and so left no turn.
+    skipped_speaker  text NOT NULL DEFAULT '',
     -- The round's turns have greater sequences.
     after_sequence   integer NOT NULL,
     has_replies      boolean NOT NULL,

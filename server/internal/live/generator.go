@@ -65,7 +65,9 @@ func (g *roundGenerator) generateRound(ctx context.Context, isRetry bool) (err e
 		return err
 	}
 	metrics.ObserveStage(metrics.RoundStart, service.clock.Now().Sub(round.CreatedAt))
-	request := panel.TurnRequest{HuddleID: g.loop.ref.ID, RoundSeed: round.Seed, RoundTurnCount: round.TurnCount}
+	request := panel.TurnRequest{
+		HuddleID: g.loop.ref.ID, RoundSeed: round.Seed, RoundTurnCount: round.TurnCount, SkippedAdvisorID: round.SkippedSpeaker,
+	}
 	for ; !service.isDraining.Load(); request.RoundTurnCount++ {
 		if isOpen, err := g.generateTurn(ctx, request); err != nil || !isOpen {
 			return err

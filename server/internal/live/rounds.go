@@ -64,6 +64,9 @@ func (c *change) skipTurn(ctx context.Context, roundID uuid.UUID, position Posit
 		return huddle.Round{}, err
 	}
 	round.ID, round.HasReplies = roundID, !skipped.IsLastInRound && c.IsLatestRound(skipped.RoundID)
+	if max(skipped.PlayedSegmentCount, position.SegmentCount) == 0 {
+		round.SkippedSpeaker = skipped.Speaker
+	}
 	return round, c.addRound(ctx, round)
 }
 

@@ -138,6 +138,17 @@ func TestSkipCutsTheTurnAndRegeneratesTheRestOfItsRound(t *testing.T) {
 	require.Equal(t, f.panel.requests.list()[1:3], f.panel.requests.list()[3:])
 }
 
+func TestSkipBeforeTheFirstSegmentTellsThePanelWhomToLeaveOut(t *testing.T) {
+	f := newFixture(t, 30)
+	ref, _ := f.start()
+	skip := f.newSkip(ref, f.listTurns(ref)[1])
+	skip.Position.SegmentCount = 0
+
+	f.createRound(ref, skip)
+
+	require.Equal(t, huddle.Skeptic, f.panel.requests.list()[3].SkippedAdvisorID)
+}
+
 func TestSkippingEveryTurnReturnsTheFloorAfterTheLast(t *testing.T) {
 	f := newFixture(t, 30)
 	ref, _ := f.start()

@@ -20,6 +20,8 @@ type TurnRequest struct {
 	RoundSeed uuid.UUID
 	// RoundTurnCount is the number of advisor turns at the end of the transcript that belong to this round.
 	RoundTurnCount int
+	// SkippedAdvisorID was skipped before speaking in this round, and speaks only if nobody else is eligible.
+	SkippedAdvisorID huddle.Speaker
 }
 
 // TurnStart describes an advisor turn before its first segment.

@@ -89,7 +89,7 @@ func planTurn(discussion Discussion, state State, request TurnRequest) turnPlan 
 }
 
 func chooseSpeakers(discussion Discussion, state State, request TurnRequest) (candidates []Advisor, speaker Advisor) {
-	if asked, isFound := GetAdvisor(state.Cues.AskedAdvisorID); isFound && !state.IsAnswered {
+	if asked, isFound := GetAdvisor(state.Cues.AskedAdvisorID); isFound && !state.IsAnswered && asked.ID != request.SkippedAdvisorID {
 		return []Advisor{asked}, asked
 	}
 	if actor, isFound := GetAdvisor(state.RolePlay.AdvisorID); isFound {
@@ -97,6 +97,9 @@ func chooseSpeakers(discussion Discussion, state State, request TurnRequest) (ca
 	}
 
 	candidates = state.TurnOrder.listEligible(request.RoundTurnCount)
+	if len(candidates) > 1 {
+		candidates = slices.DeleteFunc(candidates, func(advisor Advisor) bool { return advisor.ID == request.SkippedAdvisorID })
+	}
 	// The shuffle also breaks ties in relevance.
 	shuffled := slices.Clone(candidates)
 	newRandom(request.RoundSeed, speakerStream+request.RoundTurnCount).Shuffle(len(shuffled), func(i, j int) {

@@ -52,6 +52,17 @@ func TestAnAskWinsEvenForThePreviousSpeaker(t *testing.T) {
 	require.NotEqual(t, previous, turns[1].Speaker)
 }
 
+func TestAnAdvisorWhoWasSkippedBeforeSpeakingDoesNotStartAgain(t *testing.T) {
+	f := newFixture(t, "Vera, is the evidence there?", "")
+	f.model.replies = []string{"Vera\nIt is not."}
+	var output evaluation.Transcript
+
+	_, err := f.generator.GenerateTurn(t.Context(), f.Discussion, panel.TurnRequest{SkippedAdvisorID: huddle.Skeptic}, &output)
+
+	require.NoError(t, err)
+	require.NotEqual(t, huddle.Skeptic, output.Turns[0].Speaker)
+}
+
 func TestAddressingAnAdvisorIsAnAsk(t *testing.T) {
 	f := newAnsweredFixture(t, "")
 	f.model.replies = []string{"Vera\nI will answer anyway."}
