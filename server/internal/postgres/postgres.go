@@ -24,6 +24,7 @@ func Connect(ctx context.Context, databaseURL string, maxConnectionCount int32) 
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	config.MaxConns = maxConnectionCount
+	config.AfterConnect = registerUUIDEncoding
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)
