@@ -50,10 +50,14 @@ func truncateText(text string, maxBytes int) string {
 func insertPassages(ctx context.Context, db postgres.Querier, attachmentID uuid.UUID, passages []document.Page) error {
 	var pageNumbers []int
 	var texts, searchTexts []string
-	for _, passage := range passages {
+	for index, passage := range passages {
+		var terms []string
+		if index < MaxSearchedPassageCount {
+			terms = listSearchTerms(passage.Text)
+		}
 		pageNumbers = append(pageNumbers, passage.Number)
 		texts = append(texts, passage.Text)
-		searchTexts = append(searchTexts, strings.Join(listSearchTerms(passage.Text), " "))
+		searchTexts = append(searchTexts, strings.Join(terms, " "))
 	}
 	_, err := db.Exec(ctx, `INSERT INTO attachment_passages (attachment_id, passage_index, page_number, text, search_vector)
 		SELECT $1, ordinal - 1, page_number, text, strip(to_tsvector('english', search_text))

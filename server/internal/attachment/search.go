@@ -15,6 +15,8 @@ const (
 	// maxQueryTermCount keeps the end of a long turn, where its question usually is.
 	maxQueryTermCount = 200
 	maxCandidateCount = 32
+	// MaxSearchedPassageCount bounds the search of one file, which every turn waits for. It is about 3 MB of text.
+	MaxSearchedPassageCount = 5000
 )
 
 type storedPassage struct {
@@ -56,7 +58,8 @@ func searchPassages(ctx context.Context, db postgres.Querier, attachmentIDs []uu
 		WITH terms AS MATERIALIZED (
 			SELECT lexeme, quote_literal(lexeme)::tsquery AS query FROM unnest(to_tsvector('english', $2))
 		), passages AS MATERIALIZED (
-			SELECT attachment_id, passage_index, search_vector FROM attachment_passages WHERE attachment_id = ANY($1)
+			SELECT attachment_id, passage_index, search_vector FROM attachment_passages
+			WHERE attachment_id = ANY($1) AND passage_index < $4
 		), matches AS (
 			SELECT attachment_id, passage_index, count(*) OVER (PARTITION BY lexeme) AS match_count
 			FROM passages JOIN terms ON search_vector @@ query
@@ -69,7 +72,7 @@ func searchPassages(ctx context.Context, db postgres.Querier, attachmentIDs []uu
 		SELECT attachment_id, passage_index, page_number, text
 		FROM scores JOIN attachment_passages USING (attachment_id, passage_index)
 		ORDER BY score DESC, array_position($1, attachment_id), passage_index`,
-		attachmentIDs, searchText, maxCandidateCount)
+		attachmentIDs, searchText, maxCandidateCount, MaxSearchedPassageCount)
 }
 
 func queryPassages(ctx context.Context, db postgres.Querier, sql string, args ...any) ([]storedPassage, error) {

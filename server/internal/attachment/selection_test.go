@@ -34,6 +34,16 @@ func TestFactOnPage180OutranksWordsThatAreOnEveryPage(t *testing.T) {
 	require.Equal(t, attachment.Passage{FileName: "report.pdf", PageNumber: 180, Text: pages[179]}, passage)
 }
 
+func TestSearchEndsAtTheLimitOfPassages(t *testing.T) {
+	huddle := newHuddle(t)
+	// Each paragraph is one passage, because two exceed the limit of a passage's size.
+	paragraph := strings.Repeat("-", 360) + "\n\n"
+	huddle.attach("log.txt", []byte(strings.Repeat(paragraph, attachment.MaxSearchedPassageCount-1)+"Lease "+paragraph+"Payroll "+paragraph))
+
+	require.Contains(t, huddle.findBestPassage("lease").Text, "Lease")
+	require.NotContains(t, huddle.findBestPassage("payroll").Text, "Payroll")
+}
+
 func TestMentionedPagePrecedesSearchResults(t *testing.T) {
 	huddle := newHuddle(t)
 	huddle.attach("deck.pdf", testfile.NewPDF("Pricing", "Team", "Market"))
