@@ -18,7 +18,7 @@ var (
 	tens = strings.Fields(`twenty thirty forty fifty sixty seventy eighty ninety`)
 
 	// A transcriber may spell a number out.
-	numberWordPattern = `(?:` + strings.Join(slices.Concat(smallNumbers, tens), "|") + `)\b`
+	numberWordPattern = `\b(?:` + strings.Join(slices.Concat(smallNumbers, tens), "|") + `)\b`
 	numberPattern     = `(?:\d{1,4}|(?:a\s+hundred|` + numberWordPattern + `)` +
 		`(?:[\s-]+(?:hundred(?:\s+and)?\b|` + numberWordPattern + `))*)`
 	rangePattern    = `(` + numberPattern + `)(?:\s*(?:-|–|to|through)\s*(` + numberPattern + `))?`

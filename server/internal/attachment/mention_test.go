@@ -21,6 +21,7 @@ func TestListMentionedPages(t *testing.T) {
 		"pages 1-200":                         {1, 2, 3, 4, 5, 6},
 		"Page 2 is fine, but page 9?":         {9, 2},
 		"Was steht auf Seite 12?":             {12},
+		"Die Seiten 3-4":                      {3, 4},
 		"Что на странице 12?":                 {12},
 		"第１２页写了什么":                            {12},
 		"Our homepage 2 years ago":            nil,
