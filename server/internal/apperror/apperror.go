@@ -78,3 +78,6 @@ func GetCode(err error) Code {
 	}
 	return Internal
 }
+
+// IsInternal reports whether err is an unexpected failure: neither nil nor an Error for the client.
+func IsInternal(err error) bool { return GetCode(err) == Internal }

@@ -10,10 +10,9 @@ import (
 
 	"quintet/server/internal/apperror"
 	"quintet/server/internal/attachment/picture"
+	"quintet/server/internal/huddle"
 	"quintet/server/internal/postgres"
 )
-
-const uniqueViolation = "23505"
 
 // Create reads upload and stores it. A repeated attachmentID returns the first result.
 // requestedKind applies to images only, and may be empty.
@@ -41,7 +40,7 @@ func (s *Service) Create(ctx context.Context, upload *Upload, attachmentID uuid.
 	created.ID = attachmentID
 	// A commit that is cancelled halfway could store a row whose file Close then removes.
 	err = s.insertAttachment(context.WithoutCancel(ctx), upload.userID, created, read)
-	if postgres.GetState(err) == uniqueViolation {
+	if postgres.GetState(err) == postgres.UniqueViolation {
 		return s.resolveDuplicateID(ctx, upload, attachmentID)
 	}
 	if err != nil {
@@ -108,13 +107,8 @@ func (s *Service) insertAttachment(ctx context.Context, userID uuid.UUID, create
 			return err
 		}
 		// The row lock serializes the huddle's uploads, and excludes its deletion.
-		locked, err := tx.Exec(ctx, `SELECT FROM huddles
-			WHERE id = $1 AND user_id = $2 AND deleted_at IS NULL FOR NO KEY UPDATE`, created.HuddleID, userID)
-		if err != nil {
-			return fmt.Errorf("lock huddle %s: %w", created.HuddleID, err)
-		}
-		if locked.RowsAffected() == 0 {
-			return apperror.New(apperror.NotFound, "huddle %s does not exist", created.HuddleID)
+		if _, err := huddle.Lock(ctx, tx, userID, created.HuddleID); err != nil {
+			return err
 		}
 		inserted, err := tx.Exec(ctx, `INSERT INTO attachments (id, huddle_id, kind, file_name, storage_path,
 				mime_type, size_bytes, page_count, image_page_numbers, extracted_text, created_at)

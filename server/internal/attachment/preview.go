@@ -9,11 +9,10 @@ import (
 	"os"
 	"path/filepath"
 
-	"github.com/google/uuid"
-
 	"quintet/server/internal/apperror"
 	"quintet/server/internal/attachment/document"
 	"quintet/server/internal/attachment/picture"
+	"quintet/server/internal/storage"
 )
 
 // PreviewSize is the longer edge of a preview, in pixels.
@@ -52,8 +51,8 @@ func (s *Service) GetPreview(ctx context.Context, attachment Attachment, pageNum
 	if preview, err = picture.EncodeJPEG(bitmap); err != nil {
 		return nil, err
 	}
-	if err := writeAtomically(previewPath, preview); err != nil {
-		s.logger.WarnContext(ctx, "preview is not cached", "attachment_id", attachment.ID, "error", err)
+	if err := storage.WriteAtomically(previewPath, preview); err != nil {
+		s.logger.WarnContext(ctx, "preview is not cached", "attachmentId", attachment.ID, "error", err)
 	}
 	return preview, nil
 }
@@ -66,7 +65,7 @@ func (s *Service) writeImagePreviews(attachment Attachment, bitmap image.Image) 
 		if err != nil {
 			return err
 		}
-		if err := writeAtomically(s.getPreviewPath(attachment, 1, size), preview); err != nil {
+		if err := storage.WriteAtomically(s.getPreviewPath(attachment, 1, size), preview); err != nil {
 			return fmt.Errorf("write preview: %w", err)
 		}
 	}
@@ -75,14 +74,4 @@ func (s *Service) writeImagePreviews(attachment Attachment, bitmap image.Image) 
 
 func (s *Service) getPreviewPath(attachment Attachment, pageNumber int, size PreviewSize) string {
 	return filepath.Join(filepath.Dir(s.getContentPath(attachment)), fmt.Sprintf("page-%d-%dpx.jpg", pageNumber, size))
-}
-
-// writeAtomically never exposes a partial file to another request or instance.
-func writeAtomically(path string, data []byte) error {
-	temporaryPath := path + "." + uuid.NewString()
-	defer os.Remove(temporaryPath)
-	if err := os.WriteFile(temporaryPath, data, 0o600); err != nil {
-		return err
-	}
-	return os.Rename(temporaryPath, path)
 }

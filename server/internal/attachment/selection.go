@@ -154,7 +154,7 @@ func (s *Service) loadImages(ctx context.Context, sources []imageSource, maxImag
 	for _, source := range sources[:min(maxImageCount, len(sources))] {
 		data, err := s.GetPreview(ctx, source.file, max(source.pageNumber, 1), modelInput)
 		if err != nil {
-			s.logger.WarnContext(ctx, "image is left out of the prompt", "attachment_id", source.file.ID, "error", err)
+			s.logger.WarnContext(ctx, "image is left out of the prompt", "attachmentId", source.file.ID, "error", err)
 			continue
 		}
 		images = append(images, Image{

@@ -16,7 +16,7 @@ import (
 const (
 	minSecretBytes         = 32
 	minSecretDistinctRunes = 8
-	// River's listener and the change listener each hold one connection.
+	// Requests, live huddles, metering and jobs share the pool.
 	minDatabaseConnectionCount = 4
 )
 

@@ -15,7 +15,7 @@ func (h *Handlers) ListAttachments(ctx context.Context, request api.ListAttachme
 	attachments, err := h.Attachments.List(ctx, getSession(ctx).UserID, request.HuddleID)
 	response := api.ListAttachments200JSONResponse{Attachments: make([]api.Attachment, len(attachments))}
 	for index, listed := range attachments {
-		response.Attachments[index] = api.Attachment(toAttachmentResult(listed))
+		response.Attachments[index] = api.Attachment(formatAttachment(listed))
 	}
 	return response, err
 }
@@ -37,7 +37,7 @@ func (h *Handlers) CreateAttachment(ctx context.Context, request api.CreateAttac
 		// The id names another turn, so no retry can succeed.
 		err = errors.Join(err, h.Attachments.Delete(ctx, created))
 	}
-	return api.CreateAttachment200JSONResponse{AttachmentResultJSONResponse: toAttachmentResult(created)}, err
+	return api.CreateAttachment200JSONResponse{AttachmentResultJSONResponse: formatAttachment(created)}, err
 }
 
 func (h *Handlers) GetAttachment(ctx context.Context, request api.GetAttachmentRequestObject) (api.GetAttachmentResponseObject, error) {
@@ -45,7 +45,7 @@ func (h *Handlers) GetAttachment(ctx context.Context, request api.GetAttachmentR
 	if err != nil {
 		return nil, err
 	}
-	result := toAttachmentResult(found)
+	result := formatAttachment(found)
 	result.ExtractedText, err = h.Attachments.GetExtractedText(ctx, found)
 	return api.GetAttachment200JSONResponse{AttachmentResultJSONResponse: result}, err
 }
@@ -56,7 +56,7 @@ func (h *Handlers) UpdateAttachment(ctx context.Context, request api.UpdateAttac
 		return nil, err
 	}
 	updated, err := h.Attachments.SetKind(ctx, found, attachment.Kind(request.Body.Kind))
-	return api.UpdateAttachment200JSONResponse{AttachmentResultJSONResponse: toAttachmentResult(updated)}, err
+	return api.UpdateAttachment200JSONResponse{AttachmentResultJSONResponse: formatAttachment(updated)}, err
 }
 
 func (h *Handlers) DeleteAttachment(ctx context.Context, request api.DeleteAttachmentRequestObject) (api.DeleteAttachmentResponseObject, error) {
@@ -100,7 +100,7 @@ func (h *Handlers) GetAttachmentPreview(ctx context.Context, request api.GetAtta
 	return api.GetAttachmentPreview200ImageJpegResponse{Body: bytes.NewReader(preview), ContentLength: int64(len(preview))}, err
 }
 
-func toAttachmentResult(stored attachment.Attachment) api.AttachmentResultJSONResponse {
+func formatAttachment(stored attachment.Attachment) api.AttachmentResultJSONResponse {
 	result := api.AttachmentResultJSONResponse{
 		ID:        stored.ID,
 		HuddleID:  stored.HuddleID,

@@ -19,7 +19,7 @@ func (h *Handlers) VerifySignInCode(ctx context.Context, request api.VerifySignI
 	if err != nil {
 		return nil, err
 	}
-	return api.VerifySignInCode200JSONResponse{Token: token, User: toAPIUser(user)}, nil
+	return api.VerifySignInCode200JSONResponse{Token: token, User: formatUser(user)}, nil
 }
 
 func (h *Handlers) SignOut(ctx context.Context, _ api.SignOutRequestObject) (api.SignOutResponseObject, error) {

@@ -8,7 +8,6 @@ import (
 	"syscall"
 	"testing"
 
-	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -18,7 +17,7 @@ import (
 )
 
 func TestEveryErrorCodeOfTheDocumentHasAStatus(t *testing.T) {
-	document, err := openapi3.NewLoader().LoadFromData(api.Document)
+	document, err := api.LoadDocument()
 	require.NoError(t, err)
 	codes := document.Components.Schemas["ErrorCode"].Value.Enum
 

@@ -37,8 +37,8 @@ func (h *Handlers) GetPerspectives(
 	}
 	return api.GetPerspectives200JSONResponse{
 		Summaries:     summaries,
-		Disagreements: convertPoints(perspectives.Disagreements),
-		OpenQuestions: convertPoints(perspectives.OpenQuestions),
+		Disagreements: formatPoints(perspectives.Disagreements),
+		OpenQuestions: formatPoints(perspectives.OpenQuestions),
 	}, nil
 }
 
@@ -52,7 +52,7 @@ func (h *Handlers) RetryPerspectives(
 	return api.RetryPerspectives204Response{}, nil
 }
 
-func convertPoints(points []panel.Point) []api.DiscussionPoint {
+func formatPoints(points []panel.Point) []api.DiscussionPoint {
 	converted := make([]api.DiscussionPoint, len(points))
 	for index, point := range points {
 		converted[index] = api.DiscussionPoint{Text: point.Text, TurnIds: point.TurnIDs}

@@ -35,7 +35,7 @@ func (h *Handlers) TranscribeChunk(ctx context.Context, request api.TranscribeCh
 func (h *Handlers) GetSegmentAudio(ctx context.Context, request api.GetSegmentAudioRequestObject) (api.GetSegmentAudioResponseObject, error) {
 	segmentID := speech.SegmentID{HuddleID: request.HuddleID, TurnID: request.TurnID, Index: getOrZero(request.Params.Segment)}
 	audio, err := h.Voices.GetSegmentAudio(ctx, getSession(ctx).UserID, segmentID)
-	return api.GetSegmentAudio200AudioResponse{SpeechAudioResponse: toAudioResponse(audio)}, err
+	return api.GetSegmentAudio200AudioResponse{SpeechAudioResponse: formatAudio(audio)}, err
 }
 
 func (h *Handlers) GetVoiceSample(ctx context.Context, request api.GetVoiceSampleRequestObject) (api.GetVoiceSampleResponseObject, error) {
@@ -45,10 +45,10 @@ func (h *Handlers) GetVoiceSample(ctx context.Context, request api.GetVoiceSampl
 	}
 	text := fmt.Sprintf("Hello, I'm %s. This is how I sound in a huddle.", advisor.Name)
 	audio, err := h.Voices.GetSample(ctx, advisor.ID, text)
-	return api.GetVoiceSample200AudioResponse{SpeechAudioResponse: toAudioResponse(audio)}, err
+	return api.GetVoiceSample200AudioResponse{SpeechAudioResponse: formatAudio(audio)}, err
 }
 
-func toAudioResponse(audio speech.Audio) api.SpeechAudioResponse {
+func formatAudio(audio speech.Audio) api.SpeechAudioResponse {
 	return api.SpeechAudioResponse{
 		Body: bytes.NewReader(audio.Data), ContentType: audio.MIMEType, ContentLength: int64(len(audio.Data)),
 	}

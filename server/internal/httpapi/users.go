@@ -12,7 +12,7 @@ func (h *Handlers) GetUser(ctx context.Context, _ api.GetUserRequestObject) (api
 	if err != nil {
 		return nil, err
 	}
-	return api.GetUser200JSONResponse{UserResultJSONResponse: api.UserResultJSONResponse(toAPIUser(user))}, nil
+	return api.GetUser200JSONResponse{UserResultJSONResponse: api.UserResultJSONResponse(formatUser(user))}, nil
 }
 
 func (h *Handlers) UpdateUser(ctx context.Context, request api.UpdateUserRequestObject) (api.UpdateUserResponseObject, error) {
@@ -21,14 +21,14 @@ func (h *Handlers) UpdateUser(ctx context.Context, request api.UpdateUserRequest
 	if err != nil {
 		return nil, err
 	}
-	return api.UpdateUser200JSONResponse{UserResultJSONResponse: api.UserResultJSONResponse(toAPIUser(user))}, nil
+	return api.UpdateUser200JSONResponse{UserResultJSONResponse: api.UserResultJSONResponse(formatUser(user))}, nil
 }
 
 func (h *Handlers) DeleteUser(ctx context.Context, _ api.DeleteUserRequestObject) (api.DeleteUserResponseObject, error) {
 	return api.DeleteUser204Response{}, h.Live.DeleteAccount(ctx, getSession(ctx).UserID)
 }
 
-func toAPIUser(user account.User) api.User {
+func formatUser(user account.User) api.User {
 	result := api.User{
 		AuthSubject:   user.AuthSubject,
 		CreatedAt:     user.CreatedAt,

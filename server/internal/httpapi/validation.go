@@ -37,7 +37,7 @@ var MaxUploadBytes = map[string]int64{
 
 // loadRoutes returns the OpenAPI operations by getRouteName.
 var loadRoutes = sync.OnceValues(func() (map[string]*routers.Route, error) {
-	document, err := openapi3.NewLoader().LoadFromData(api.Document)
+	document, err := api.LoadDocument()
 	if err != nil {
 		return nil, fmt.Errorf("load OpenAPI document: %w", err)
 	}

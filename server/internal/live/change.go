@@ -38,7 +38,7 @@ func (s *Service) runTransaction(ctx context.Context, run func(tx pgx.Tx) error)
 	var refusal error
 	err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
 		refusal = run(tx)
-		if isFailure(refusal) {
+		if apperror.IsInternal(refusal) {
 			return refusal
 		}
 		return nil
@@ -48,9 +48,6 @@ func (s *Service) runTransaction(ctx context.Context, run func(tx pgx.Tx) error)
 	}
 	return refusal
 }
-
-// isFailure reports whether err is neither nil nor a refusal.
-func isFailure(err error) bool { return apperror.GetCode(err) == apperror.Internal }
 
 // changeHuddle locks the account and the huddle, meters the huddle up to now, and calls edit.
 // Every device of the user learns of the result.
@@ -78,7 +75,7 @@ func (s *Service) applyEdit(ctx context.Context, c *change, edit func(c *change)
 		return err
 	}
 	refusal := edit(c)
-	if isFailure(refusal) {
+	if apperror.IsInternal(refusal) {
 		return refusal
 	}
 	if err := c.publish(ctx); err != nil {

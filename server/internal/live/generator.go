@@ -161,7 +161,7 @@ func (g *roundGenerator) pauseHuddle(ctx context.Context) {
 			}
 			return c.pauseForModelFailure(ctx)
 		})
-		if !isFailure(err) || ctx.Err() != nil {
+		if !apperror.IsInternal(err) || ctx.Err() != nil {
 			return
 		}
 		g.logError(ctx, "pausing after a failed round failed", err)

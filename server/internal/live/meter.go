@@ -6,6 +6,7 @@ import (
 	"sync"
 	"time"
 
+	"quintet/server/internal/apperror"
 	"quintet/server/internal/huddle"
 )
 
@@ -53,7 +54,7 @@ func (s *Service) meterDueHuddles(ctx context.Context) error {
 	}
 	var failures []error
 	for _, ref := range refs {
-		if _, err := s.changeHuddle(ctx, ref, func(*change) error { return nil }); isFailure(err) {
+		if _, err := s.changeHuddle(ctx, ref, func(*change) error { return nil }); apperror.IsInternal(err) {
 			failures = append(failures, err)
 		}
 		if ctx.Err() != nil {

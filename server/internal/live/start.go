@@ -135,7 +135,7 @@ func (c *change) checkAutomaticResume(ctx context.Context, resumption Resumption
 		}
 	}
 	active, err := huddle.LockActive(ctx, c.tx, c.UserID)
-	if isFailure(err) {
+	if apperror.IsInternal(err) {
 		return err
 	}
 	isOtherActive := err == nil && active.ID != c.ID

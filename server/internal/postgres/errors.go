@@ -12,6 +12,7 @@ import (
 // The SQLSTATE codes that callers act on.
 const (
 	ForeignKeyViolation = "23503"
+	UniqueViolation     = "23505"
 	UnknownDatabase     = "3D000"
 	DiskFull            = "53100"
 )

@@ -5,9 +5,7 @@ import (
 	"encoding/json"
 	"fmt"
 	"runtime/debug"
-	"sync"
 
-	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/zishang520/socket.io/servers/socket/v3"
 
 	"quintet/server/api"
@@ -16,10 +14,6 @@ import (
 	"quintet/server/internal/huddle"
 	"quintet/server/internal/live"
 )
-
-var loadDocument = sync.OnceValues(func() (*openapi3.T, error) {
-	return openapi3.NewLoader().LoadFromData(api.Document)
-})
 
 // eventHandler may return a worker, which starts after the acknowledgement.
 type eventHandler[Payload any] func(ctx context.Context, payload Payload) (worker func(context.Context), err error)
@@ -62,7 +56,7 @@ func handleEvent[Payload any](c *connection, name, schemaName string, handle eve
 	}
 	_ = c.socket.On(name, func(args ...any) {
 		worker, err := run(args)
-		if isFailure(err) {
+		if apperror.IsInternal(err) {
 			c.server.Logger.Error("socket event failed", "event", name, "error", err)
 			err = apperror.New(apperror.Internal, "the server could not handle %s", name)
 		}
@@ -74,7 +68,7 @@ func handleEvent[Payload any](c *connection, name, schemaName string, handle eve
 }
 
 func decodePayload[Payload any](schemaName string, args []any) (payload Payload, err error) {
-	document, err := loadDocument()
+	document, err := api.LoadDocument()
 	if err != nil {
 		return payload, fmt.Errorf("load OpenAPI document: %w", err)
 	}
@@ -101,9 +95,6 @@ func acknowledge(args []any, err error) {
 	}
 	send([]any{ack}, nil)
 }
-
-// isFailure reports whether err is neither nil nor an error for the client.
-func isFailure(err error) bool { return apperror.GetCode(err) == apperror.Internal }
 
 // recoverError, when deferred, turns a panic into *err.
 func recoverError(err *error) {

@@ -107,12 +107,12 @@ func (s *Server) broadcast(owner *user, event notify.Event) {
 	owner.broadcastMutex.Lock()
 	defer owner.broadcastMutex.Unlock()
 	name, payload, err := s.loadEvent(event)
-	if isFailure(err) {
+	if apperror.IsInternal(err) {
 		s.Logger.Error("loading an event failed", "kind", event.Kind, "error", err)
 	}
 	for _, c := range s.listConnections(owner) {
 		switch {
-		case isFailure(err):
+		case apperror.IsInternal(err):
 			// The client reloads what it missed when it reconnects.
 			c.close()
 		case event.Kind == notify.AccountChanged && !c.checkSession():

@@ -2,7 +2,6 @@ package speech
 
 import (
 	"context"
-	"crypto/rand"
 	"errors"
 	"fmt"
 	"io/fs"
@@ -47,17 +46,12 @@ func (c VoiceCache) readSegment(id SegmentID) (Audio, error) {
 	return DetectAudio(data)
 }
 
-// writeSegment renames a temporary file, so that no reader sees a partial one.
 func (c VoiceCache) writeSegment(id SegmentID, audio Audio) error {
 	path := c.getSegmentPath(id)
 	if err := os.MkdirAll(filepath.Dir(path), 0o700); err != nil {
 		return err
 	}
-	temporaryPath := path + "." + rand.Text()
-	if err := os.WriteFile(temporaryPath, audio.Data, 0o600); err != nil {
-		return errors.Join(err, removeCacheFile(temporaryPath))
-	}
-	return os.Rename(temporaryPath, path)
+	return storage.WriteAtomically(path, audio.Data)
 }
 
 type cacheFile struct {

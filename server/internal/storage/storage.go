@@ -31,3 +31,13 @@ func (d Directory) GetHuddlePath(huddleID uuid.UUID, elements ...string) string 
 func (d Directory) GetHuddlesPath() string {
 	return filepath.Join(string(d), "huddles")
 }
+
+// WriteAtomically renames a temporary file to path, so that no other request or instance reads a partial one.
+func WriteAtomically(path string, data []byte) error {
+	temporaryPath := path + "." + uuid.NewString()
+	defer os.Remove(temporaryPath)
+	if err := os.WriteFile(temporaryPath, data, 0o600); err != nil {
+		return err
+	}
+	return os.Rename(temporaryPath, path)
+}

@@ -27,7 +27,7 @@ type Operation struct{ *routers.Route }
 
 // ListOperations returns every operation in a stable order.
 func ListOperations(t testserver.Reporter) (operations []Operation) {
-	document, err := openapi3.NewLoader().LoadFromData(api.Document)
+	document, err := api.LoadDocument()
 	require.NoError(t, err)
 	for _, path := range slices.Sorted(maps.Keys(document.Paths.Map())) {
 		item := document.Paths.Value(path)

@@ -161,7 +161,7 @@ func (f *docxFile) decodePart(name string, decode func(*xml.Decoder) error) erro
 	decoder.CharsetReader = func(_ string, input io.Reader) (io.Reader, error) { return input, nil }
 
 	err = decode(decoder)
-	if apperror.GetCode(err) == apperror.Internal {
+	if apperror.IsInternal(err) {
 		return newDamagedError(err)
 	}
 	return err

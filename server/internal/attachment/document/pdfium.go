@@ -115,7 +115,7 @@ func acquireInstance(ctx context.Context) (pdfium.Pdfium, error) {
 
 func classifyPDFError(err error) error {
 	switch {
-	case apperror.GetCode(err) != apperror.Internal:
+	case !apperror.IsInternal(err):
 		return err
 	case errors.Is(err, pdfiumerrors.ErrPassword), errors.Is(err, pdfiumerrors.ErrSecurity):
 		return apperror.New(apperror.PasswordRequired, "PDF is password-protected")
