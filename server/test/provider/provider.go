@@ -28,6 +28,15 @@ type Options struct {
 	RecordsRequests bool
 }
 
+// BenchmarkOptions holds the delays against which every benchmark is measured.
+var BenchmarkOptions = Options{
+	TranscriptionDelay: 300 * time.Millisecond,
+	FirstTokenDelay:    350 * time.Millisecond,
+	WordDelay:          20 * time.Millisecond,
+	SpeechDelay:        200 * time.Millisecond,
+	AudioPerWord:       360 * time.Millisecond,
+}
+
 // Controls change a running Server. A status of zero means that the service works.
 type Controls struct {
 	ChatStatus          int `json:"chatStatus"`

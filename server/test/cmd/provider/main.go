@@ -7,19 +7,18 @@ import (
 	"log"
 	"net"
 	"net/http"
-	"time"
 
 	"quintet/server/test/provider"
 )
 
 func main() {
-	var options provider.Options
+	options := provider.BenchmarkOptions
 	port := flag.Int("port", 0, "port on 127.0.0.1; 0 picks a free one")
-	flag.DurationVar(&options.TranscriptionDelay, "transcription-delay", 300*time.Millisecond, "duration of a transcription")
-	flag.DurationVar(&options.FirstTokenDelay, "first-token-delay", 350*time.Millisecond, "delay before a reply's first word")
-	flag.DurationVar(&options.WordDelay, "word-delay", 20*time.Millisecond, "delay before each later word")
-	flag.DurationVar(&options.SpeechDelay, "speech-delay", 200*time.Millisecond, "duration of a synthesis")
-	flag.DurationVar(&options.AudioPerWord, "audio-per-word", 360*time.Millisecond, "length of the audio for one word")
+	flag.DurationVar(&options.TranscriptionDelay, "transcription-delay", options.TranscriptionDelay, "duration of a transcription")
+	flag.DurationVar(&options.FirstTokenDelay, "first-token-delay", options.FirstTokenDelay, "delay before a reply's first word")
+	flag.DurationVar(&options.WordDelay, "word-delay", options.WordDelay, "delay before each later word")
+	flag.DurationVar(&options.SpeechDelay, "speech-delay", options.SpeechDelay, "duration of a synthesis")
+	flag.DurationVar(&options.AudioPerWord, "audio-per-word", options.AudioPerWord, "length of the audio for one word")
 	flag.BoolVar(&options.HasVision, "vision", false, "accept images")
 	flag.Parse()
 
