@@ -16,7 +16,7 @@ import (
 
 func TestGetAttachmentSeparatesPagesWithFormFeeds(t *testing.T) {
 	huddle := newHuddle(t)
-	deck := huddle.attach("deck.pdf", testfile.NewPDF("One", "", "Three"))
+	deck := huddle.attachFile("deck.pdf", testfile.NewPDF("One", "", "Three"))
 
 	found := testserver.Decode[api.Attachment](t, huddle.client.Get(huddle.getPath(deck)))
 
@@ -25,12 +25,12 @@ func TestGetAttachmentSeparatesPagesWithFormFeeds(t *testing.T) {
 }
 
 func TestScannedPDFIsStoredWithoutText(t *testing.T) {
-	require.False(t, newHuddle(t).attach("scan.pdf", testfile.NewPDF("")).HasText)
+	require.False(t, newHuddle(t).attachFile("scan.pdf", testfile.NewPDF("")).HasText)
 }
 
 func TestContentIsServedAsADownload(t *testing.T) {
 	huddle := newHuddle(t)
-	stored := huddle.attach("Café plan.txt", notes)
+	stored := huddle.attachFile("Café plan.txt", notes)
 
 	response := huddle.client.Get(huddle.getPath(stored) + "/content")
 
@@ -40,7 +40,7 @@ func TestContentIsServedAsADownload(t *testing.T) {
 
 func TestAnotherUserFindsNothing(t *testing.T) {
 	huddle := newHuddle(t)
-	sketch := huddle.attach("sketch.png", testfile.NewPNG(4, 4))
+	sketch := huddle.attachFile("sketch.png", testfile.NewPNG(4, 4))
 	other := addHuddle(t, huddle.server)
 
 	for _, path := range []string{huddle.getPath(sketch), other.getPath(sketch)} {
@@ -58,7 +58,7 @@ func TestAnotherUserFindsNothing(t *testing.T) {
 
 func TestPreviewRendersAPageAtTheRequestedSize(t *testing.T) {
 	huddle := newHuddle(t)
-	deck := huddle.attach("deck.pdf", testfile.NewPDF("One", "Two"))
+	deck := huddle.attachFile("deck.pdf", testfile.NewPDF("One", "Two"))
 
 	config, err := jpeg.DecodeConfig(bytes.NewReader(huddle.client.Get(huddle.getPath(deck) + "/preview?page=2").Body))
 
@@ -70,14 +70,14 @@ func TestPreviewOfAMissingPageIsNotFound(t *testing.T) {
 	huddle := newHuddle(t)
 
 	for _, content := range [][]byte{testfile.NewPDF("One"), testfile.NewPNG(4, 4), notes} {
-		path := huddle.getPath(huddle.attach("file", content))
+		path := huddle.getPath(huddle.attachFile("file", content))
 		require.Equal(t, api.ErrorCodeNotFound, huddle.client.Get(path+"/preview?page=2").GetCode())
 	}
 }
 
 func TestImageCanBeMarkedAsADiagram(t *testing.T) {
 	huddle := newHuddle(t)
-	sketch := huddle.attach("sketch.png", testfile.NewPNG(4, 4))
+	sketch := huddle.attachFile("sketch.png", testfile.NewPNG(4, 4))
 
 	huddle.client.Patch(huddle.getPath(sketch), api.AttachmentUpdate{Kind: "diagram"})
 
@@ -87,14 +87,14 @@ func TestImageCanBeMarkedAsADiagram(t *testing.T) {
 func TestDocumentCannotBeMarkedAsADiagram(t *testing.T) {
 	huddle := newHuddle(t)
 
-	response := huddle.client.Patch(huddle.getPath(huddle.attach("notes.txt", notes)), api.AttachmentUpdate{Kind: "diagram"})
+	response := huddle.client.Patch(huddle.getPath(huddle.attachFile("notes.txt", notes)), api.AttachmentUpdate{Kind: "diagram"})
 
 	require.Equal(t, api.ErrorCodeInvalidRequest, response.GetCode())
 }
 
 func TestDeleteRemovesTheTurnAndEveryFile(t *testing.T) {
 	huddle := newHuddle(t)
-	sketch := huddle.attach("sketch.png", testfile.NewPNG(4, 4))
+	sketch := huddle.attachFile("sketch.png", testfile.NewPNG(4, 4))
 
 	require.Equal(t, http.StatusNoContent, huddle.client.Delete(huddle.getPath(sketch)).Status)
 

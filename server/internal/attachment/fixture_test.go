@@ -36,7 +36,7 @@ func addHuddle(t *testing.T, server *testserver.Server) huddleFixture {
 	return huddleFixture{t: t, server: server, client: client, id: id, path: "/huddles/" + id.String() + "/attachments"}
 }
 
-func (h huddleFixture) upload(fileName string, content []byte) testserver.Response {
+func (h huddleFixture) uploadFile(fileName string, content []byte) testserver.Response {
 	return h.uploadWithID(uuid.New(), fileName, content)
 }
 
@@ -44,9 +44,9 @@ func (h huddleFixture) uploadWithID(id uuid.UUID, fileName string, content []byt
 	return h.client.Upload(h.path, map[string]string{"id": id.String()}, fileName, content)
 }
 
-// attach uploads a file that must be accepted.
-func (h huddleFixture) attach(fileName string, content []byte) api.Attachment {
-	return testserver.Decode[api.Attachment](h.t, h.upload(fileName, content))
+// attachFile uploads a file that must be accepted.
+func (h huddleFixture) attachFile(fileName string, content []byte) api.Attachment {
+	return testserver.Decode[api.Attachment](h.t, h.uploadFile(fileName, content))
 }
 
 func (h huddleFixture) getPath(stored api.Attachment) string {

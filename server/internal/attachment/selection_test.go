@@ -27,7 +27,7 @@ func TestFactOnPage180OutranksWordsThatAreOnEveryPage(t *testing.T) {
 	huddle := newHuddle(t)
 	pages := testfile.NewReportPages(200, 1)
 	pages[179] = "The warehouse lease ends in March."
-	huddle.attach("report.pdf", testfile.NewPDF(pages...))
+	huddle.attachFile("report.pdf", testfile.NewPDF(pages...))
 
 	passage := huddle.findBestPassage("For the revenue and costs of the company in each region, what about our leases?")
 
@@ -38,7 +38,7 @@ func TestSearchEndsAtTheLimitOfPassages(t *testing.T) {
 	huddle := newHuddle(t)
 	// Each paragraph is one passage, because two exceed the limit of a passage's size.
 	paragraph := strings.Repeat("-", 360) + "\n\n"
-	huddle.attach("log.txt", []byte(strings.Repeat(paragraph, attachment.MaxSearchedPassageCount-1)+"Lease "+paragraph+"Payroll "+paragraph))
+	huddle.attachFile("log.txt", []byte(strings.Repeat(paragraph, attachment.MaxSearchedPassageCount-1)+"Lease "+paragraph+"Payroll "+paragraph))
 
 	require.Contains(t, huddle.findBestPassage("lease").Text, "Lease")
 	require.NotContains(t, huddle.findBestPassage("payroll").Text, "Payroll")
@@ -46,15 +46,15 @@ func TestSearchEndsAtTheLimitOfPassages(t *testing.T) {
 
 func TestMentionedPagePrecedesSearchResults(t *testing.T) {
 	huddle := newHuddle(t)
-	huddle.attach("deck.pdf", testfile.NewPDF("Pricing", "Team", "Market"))
+	huddle.attachFile("deck.pdf", testfile.NewPDF("Pricing", "Team", "Market"))
 
 	require.Equal(t, 3, huddle.findBestPassage("Does slide 3 support our pricing?").PageNumber)
 }
 
 func TestMentionedPageComesFromTheNamedFile(t *testing.T) {
 	huddle := newHuddle(t)
-	huddle.attach("Contract.pdf", testfile.NewPDF("Parties", "Term"))
-	huddle.attach("Deck.pdf", testfile.NewPDF("Pricing", "Team"))
+	huddle.attachFile("Contract.pdf", testfile.NewPDF("Parties", "Term"))
+	huddle.attachFile("Deck.pdf", testfile.NewPDF("Pricing", "Team"))
 
 	require.Equal(t, "Term", huddle.findBestPassage("Read page 2 of the contract.").Text)
 }
@@ -76,7 +76,7 @@ func TestSearchFindsAFactInAnyScript(t *testing.T) {
 	for _, fact := range factsByQuestion {
 		text += filler + filler + fact + "\n\n"
 	}
-	huddle.attach("notes.txt", []byte(text))
+	huddle.attachFile("notes.txt", []byte(text))
 
 	for question, fact := range factsByQuestion {
 		require.Contains(t, huddle.findBestPassage(question).Text, fact, question)
@@ -85,8 +85,8 @@ func TestSearchFindsAFactInAnyScript(t *testing.T) {
 
 func TestSearchReadsOnlyItsOwnHuddle(t *testing.T) {
 	huddle := newHuddle(t)
-	huddle.attach("notes.txt", notes)
-	addHuddle(t, huddle.server).attach("secret.txt", []byte("The acquisition closes on Monday."))
+	huddle.attachFile("notes.txt", notes)
+	addHuddle(t, huddle.server).attachFile("secret.txt", []byte("The acquisition closes on Monday."))
 
 	material := huddle.selectMaterial(attachment.MaterialQuery{Text: "The acquisition?", MaxTextBytes: budgetBytes})
 
@@ -95,14 +95,14 @@ func TestSearchReadsOnlyItsOwnHuddle(t *testing.T) {
 
 func TestQueryOperatorsInTheTextAreOrdinaryCharacters(t *testing.T) {
 	huddle := newHuddle(t)
-	huddle.attach("notes.txt", notes)
+	huddle.attachFile("notes.txt", notes)
 
 	require.Equal(t, string(notes), huddle.findBestPassage(`free' & !(users:* | \ <->`).Text)
 }
 
 func TestSharedDocumentFillsTheBudgetFromItsStart(t *testing.T) {
 	huddle := newHuddle(t)
-	report := huddle.attach("report.txt", []byte(strings.Join(testfile.NewReportPages(20, 5), "\n")))
+	report := huddle.attachFile("report.txt", []byte(strings.Join(testfile.NewReportPages(20, 5), "\n")))
 
 	passages := huddle.selectMaterial(attachment.MaterialQuery{
 		SharedAttachmentIDs: []uuid.UUID{report.ID}, MaxTextBytes: budgetBytes,
@@ -118,10 +118,10 @@ func TestSharedDocumentFillsTheBudgetFromItsStart(t *testing.T) {
 
 func TestImagesAreChosenByRelevance(t *testing.T) {
 	huddle := newHuddle(t)
-	funnel := huddle.attach("funnel.png", testfile.NewPNG(4, 4))
-	huddle.attach("scan.pdf", testfile.NewPDF("", ""))
-	huddle.attach("office.png", testfile.NewPNG(4, 4))
-	huddle.attach("deck.pdf", testfile.NewPDF(testfile.NewReportPages(1, 1)[0], "", ""))
+	funnel := huddle.attachFile("funnel.png", testfile.NewPNG(4, 4))
+	huddle.attachFile("scan.pdf", testfile.NewPDF("", ""))
+	huddle.attachFile("office.png", testfile.NewPNG(4, 4))
+	huddle.attachFile("deck.pdf", testfile.NewPDF(testfile.NewReportPages(1, 1)[0], "", ""))
 
 	for name, test := range map[string]struct {
 		query    attachment.MaterialQuery
@@ -143,7 +143,7 @@ func TestImagesAreChosenByRelevance(t *testing.T) {
 
 func TestModelWithoutVisionGetsTheFileNameAndNoImage(t *testing.T) {
 	huddle := newHuddle(t)
-	sketch := huddle.attach("sketch.png", testfile.NewPNG(4, 4))
+	sketch := huddle.attachFile("sketch.png", testfile.NewPNG(4, 4))
 
 	material := huddle.selectMaterial(attachment.MaterialQuery{SharedAttachmentIDs: []uuid.UUID{sketch.ID}})
 

@@ -35,7 +35,7 @@ func TestUploadDetectsTheTypeFromContent(t *testing.T) {
 		"text with a NUL":           {[]byte("Our plan\x00 is simple."), attachment.TXT},
 		"text that starts like EXE": {[]byte("MZ Holdings will invest."), attachment.TXT},
 	} {
-		require.Equal(t, test.expected, huddle.attach("misleading.jpg", test.content).MimeType, name)
+		require.Equal(t, test.expected, huddle.attachFile("misleading.jpg", test.content).MimeType, name)
 	}
 }
 
@@ -60,7 +60,7 @@ func TestRefusedUploadNamesTheCauseAndLeavesNoFile(t *testing.T) {
 		"a large image":   {append(testfile.NewPNG(1, 1), make([]byte, attachment.MaxImageBytes)...), api.ErrorCodeFileTooLarge},
 		"a large text":    {bytes.Repeat([]byte("a"), attachment.MaxDocumentBytes+1), api.ErrorCodeFileTooLarge},
 	} {
-		require.Equal(t, test.expected, huddle.upload("file.txt", test.content).GetCode(), name)
+		require.Equal(t, test.expected, huddle.uploadFile("file.txt", test.content).GetCode(), name)
 	}
 	require.Zero(t, huddle.countFiles())
 }
@@ -71,7 +71,7 @@ func TestConcurrentUploadsStopAtTheLimit(t *testing.T) {
 
 	var uploads sync.WaitGroup
 	for index := range codes {
-		uploads.Go(func() { codes[index] = huddle.upload("notes.txt", notes).GetCode() })
+		uploads.Go(func() { codes[index] = huddle.uploadFile("notes.txt", notes).GetCode() })
 	}
 	uploads.Wait()
 
@@ -99,7 +99,7 @@ func TestConcurrentRetriesStoreOneFileAndOneTurn(t *testing.T) {
 
 func TestUploadRefusesTheIDOfAnotherHuddlesAttachment(t *testing.T) {
 	huddle := newHuddle(t)
-	taken := addHuddle(t, huddle.server).attach("notes.txt", notes)
+	taken := addHuddle(t, huddle.server).attachFile("notes.txt", notes)
 
 	require.Equal(t, api.ErrorCodeIDConflict, huddle.uploadWithID(taken.ID, "notes.txt", notes).GetCode())
 }
@@ -156,13 +156,13 @@ func TestFileNameBecomesOneLineWithoutAPath(t *testing.T) {
 		"":                                "Attachment",
 		strings.Repeat("é", 300) + ".txt": strings.Repeat("é", 59) + "…" + strings.Repeat("é", 56) + ".txt",
 	} {
-		require.Equal(t, expected, huddle.attach(sent, notes).FileName)
+		require.Equal(t, expected, huddle.attachFile(sent, notes).FileName)
 	}
 }
 
 func TestStoredPhotoIsUpright(t *testing.T) {
 	huddle := newHuddle(t)
-	photo := huddle.attach("photo.jpg", testfile.NewRotatedPhoto(40, 20))
+	photo := huddle.attachFile("photo.jpg", testfile.NewRotatedPhoto(40, 20))
 
 	bitmap, _, err := image.Decode(bytes.NewReader(huddle.client.Get(huddle.getPath(photo) + "/content").Body))
 
@@ -174,7 +174,7 @@ func TestStoredPhotoIsUpright(t *testing.T) {
 
 func TestStoredPhotoHasNoLocation(t *testing.T) {
 	huddle := newHuddle(t)
-	photo := huddle.attach("photo.jpg", testfile.NewRotatedPhoto(40, 20))
+	photo := huddle.attachFile("photo.jpg", testfile.NewRotatedPhoto(40, 20))
 
 	response := huddle.client.Get(huddle.getPath(photo) + "/content")
 

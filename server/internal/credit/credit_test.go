@@ -49,7 +49,7 @@ func newFixture(t *testing.T) fixture {
 	return fixture{credit.NewService(pool, clock.System{}, verifier), t, pool, testdb.InsertUser(t, pool), verifier}
 }
 
-func (f fixture) confirm(paymentID string) credit.Purchase {
+func (f fixture) confirmPayment(paymentID string) credit.Purchase {
 	purchase, err := f.ConfirmPayment(f.t.Context(), f.userID, paymentID)
 	assert.NoError(f.t, err)
 	return purchase
@@ -63,7 +63,7 @@ func (f fixture) withAccount(run func(tx pgx.Tx, account *credit.Account) error)
 	})
 }
 
-func (f fixture) charge(huddleID uuid.UUID, minuteCount int) error {
+func (f fixture) chargeMinutes(huddleID uuid.UUID, minuteCount int) error {
 	return f.withAccount(func(_ pgx.Tx, account *credit.Account) error {
 		return account.Charge(f.t.Context(), huddleID, minuteCount, time.Now())
 	})
@@ -87,7 +87,7 @@ func TestConcurrentConfirmationsCreditAPaymentOnce(t *testing.T) {
 	var confirmations sync.WaitGroup
 	for range 20 {
 		confirmations.Go(func() {
-			purchase := f.confirm("credits-120:a")
+			purchase := f.confirmPayment("credits-120:a")
 			assert.Equal(t, 120, purchase.Balance)
 			if !purchase.IsDuplicate {
 				creditedCount.Add(1)
@@ -101,15 +101,15 @@ func TestConcurrentConfirmationsCreditAPaymentOnce(t *testing.T) {
 
 func TestRepeatedConfirmationDoesNotAskTheStoreAgain(t *testing.T) {
 	f := newFixture(t)
-	f.confirm("credits-30:a")
+	f.confirmPayment("credits-30:a")
 
-	require.Equal(t, credit.Purchase{Balance: 30, Credits: 30, IsDuplicate: true}, f.confirm("credits-30:a"))
+	require.Equal(t, credit.Purchase{Balance: 30, Credits: 30, IsDuplicate: true}, f.confirmPayment("credits-30:a"))
 	require.EqualValues(t, 1, f.verifier.callCount.Load())
 }
 
 func TestUnverifiedUnknownAndForeignPaymentsAreRejected(t *testing.T) {
 	f := newFixture(t)
-	f.confirm("credits-30:a")
+	f.confirmPayment("credits-30:a")
 	otherUserID := testdb.InsertUser(t, f.pool)
 
 	for _, paymentID := range []string{"invented", "credits-999:a", "credits-30:a"} {
@@ -120,7 +120,7 @@ func TestUnverifiedUnknownAndForeignPaymentsAreRejected(t *testing.T) {
 
 func TestPaymentOfADeletedAccountIsNotCreditedAgain(t *testing.T) {
 	f := newFixture(t)
-	f.confirm("credits-30:a")
+	f.confirmPayment("credits-30:a")
 	require.NoError(t, f.withAccount(func(_ pgx.Tx, account *credit.Account) error { return account.Delete(t.Context()) }))
 
 	_, err := f.ConfirmPayment(t.Context(), testdb.InsertUser(t, f.pool), "credits-30:a")
@@ -147,14 +147,14 @@ func TestGrantOutsideItsRangeIsInvalid(t *testing.T) {
 
 func TestDatabaseRefusesAChargeAboveTheBalance(t *testing.T) {
 	f := newFixture(t)
-	f.confirm("credits-30:a")
+	f.confirmPayment("credits-30:a")
 
-	require.ErrorContains(t, f.charge(uuid.New(), 31), "credit_balance")
+	require.ErrorContains(t, f.chargeMinutes(uuid.New(), 31), "credit_balance")
 }
 
 func TestHistorySumsEachHuddlesEntriesByReason(t *testing.T) {
 	f := newFixture(t)
-	f.confirm("credits-30:a")
+	f.confirmPayment("credits-30:a")
 	bakeryID, deletedID := uuid.New(), uuid.New()
 	require.NoError(t, f.withAccount(func(tx pgx.Tx, account *credit.Account) error {
 		_, err := huddle.Insert(t.Context(), tx, f.userID, huddle.Draft{ID: bakeryID, Topic: "Bakery"}, time.Now())
@@ -177,9 +177,9 @@ func TestHistorySumsEachHuddlesEntriesByReason(t *testing.T) {
 
 func TestHistoryCountsAHuddleOnceAcrossPages(t *testing.T) {
 	f := newFixture(t)
-	f.confirm("credits-300:a")
+	f.confirmPayment("credits-300:a")
 	for index := range 120 {
-		require.NoError(t, f.charge(uuid.UUID{0: byte(index % 60)}, 1))
+		require.NoError(t, f.chargeMinutes(uuid.UUID{0: byte(index % 60)}, 1))
 	}
 
 	var entryCount, sum int

@@ -31,8 +31,8 @@ func (f fixture) inTransaction(run func(tx pgx.Tx) error) {
 	require.NoError(f.t, pgx.BeginFunc(f.t.Context(), f.pool, run))
 }
 
-// insert stores a huddle with one played turn for each text. All huddles have the same timestamp.
-func (f fixture) insert(topic string, texts ...string) (inserted huddle.Huddle) {
+// insertHuddle stores a huddle with one played turn for each text. All huddles have the same timestamp.
+func (f fixture) insertHuddle(topic string, texts ...string) (inserted huddle.Huddle) {
 	f.inTransaction(func(tx pgx.Tx) (err error) {
 		draft := huddle.Draft{ID: uuid.New(), Topic: topic}
 		if inserted, err = huddle.Insert(f.t.Context(), tx, f.userID, draft, time.Unix(1e9, 0)); err != nil {
@@ -65,7 +65,7 @@ func TestPagesHoldEachHuddleOnceAlsoWhenTimestampsAreEqual(t *testing.T) {
 	f := newFixture(t)
 	var expected []string
 	for index := range 65 {
-		expected = append(expected, f.insert(fmt.Sprintf("Plan %d", index)).Title)
+		expected = append(expected, f.insertHuddle(fmt.Sprintf("Plan %d", index)).Title)
 	}
 	require.NoError(t, huddle.IndexInactive(t.Context(), f.pool))
 
@@ -75,8 +75,8 @@ func TestPagesHoldEachHuddleOnceAlsoWhenTimestampsAreEqual(t *testing.T) {
 
 func TestLatestActivityComesFirst(t *testing.T) {
 	f := newFixture(t)
-	recent := f.insert("Recent")
-	f.insert("Older")
+	recent := f.insertHuddle("Recent")
+	f.insertHuddle("Older")
 
 	recent.LastActivityAt = recent.LastActivityAt.Add(time.Second)
 	f.inTransaction(func(tx pgx.Tx) error {
@@ -89,10 +89,10 @@ func TestLatestActivityComesFirst(t *testing.T) {
 
 func TestSearchMatchesPrefixesOfEveryWordInAnyLanguage(t *testing.T) {
 	f := newFixture(t)
-	f.insert("Bakery", "The rent is high.", "Ask the café next door.")
-	f.insert("Umzug", "Die Straße ist laut. Rentner wohnen dort.")
-	f.insert("引っ越し", "来月東京に引っ越すべきですか")
-	f.insert("Переезд", "Аренда слишком высокая")
+	f.insertHuddle("Bakery", "The rent is high.", "Ask the café next door.")
+	f.insertHuddle("Umzug", "Die Straße ist laut. Rentner wohnen dort.")
+	f.insertHuddle("引っ越し", "来月東京に引っ越すべきですか")
+	f.insertHuddle("Переезд", "Аренда слишком высокая")
 
 	for query, expected := range map[string][]string{
 		"bak":          {"Bakery"},
@@ -113,7 +113,7 @@ func TestSearchMatchesPrefixesOfEveryWordInAnyLanguage(t *testing.T) {
 
 func TestSearchIgnoresUnplayedSegments(t *testing.T) {
 	f := newFixture(t)
-	f.insert("Bakery", "Heard.")
+	f.insertHuddle("Bakery", "Heard.")
 	_, err := f.pool.Exec(t.Context(), `UPDATE turns SET segments = '{Heard., Unplayed.}', status = 'pending'`)
 	require.NoError(t, err)
 
@@ -122,7 +122,7 @@ func TestSearchIgnoresUnplayedSegments(t *testing.T) {
 
 func TestSearchSeesARenameAtOnce(t *testing.T) {
 	f := newFixture(t)
-	inserted := f.insert("Bakery")
+	inserted := f.insertHuddle("Bakery")
 	require.Empty(t, f.listTitles("lease"))
 
 	f.inTransaction(func(tx pgx.Tx) error {
@@ -139,17 +139,17 @@ func TestSearchHandlesMoreDistinctWordsThanATsvectorHolds(t *testing.T) {
 	for index := range words {
 		words[index] = fmt.Sprintf("%05d%s", index, strings.Repeat("x", 40))
 	}
-	f.insert("Bakery", strings.Join(words, " "))
+	f.insertHuddle("Bakery", strings.Join(words, " "))
 
 	require.Equal(t, []string{"Bakery"}, f.listTitles(words[7]))
 }
 
 func TestListsOmitOtherUsersAndHiddenHuddles(t *testing.T) {
 	f := newFixture(t)
-	f.insert("Bakery, hidden")
+	f.insertHuddle("Bakery, hidden")
 	require.NoError(t, huddle.IndexInactive(t.Context(), f.pool))
 	f.inTransaction(func(tx pgx.Tx) error { return huddle.HideAll(t.Context(), tx, f.userID, time.Now()) })
-	fixture{t, f.pool, testdb.InsertUser(t, f.pool)}.insert("Bakery, foreign")
+	fixture{t, f.pool, testdb.InsertUser(t, f.pool)}.insertHuddle("Bakery, foreign")
 	require.NoError(t, huddle.IndexInactive(t.Context(), f.pool))
 
 	require.Empty(t, f.listTitles(""))
@@ -159,7 +159,7 @@ func TestListsOmitOtherUsersAndHiddenHuddles(t *testing.T) {
 func TestLongTopicGivesATitleWithinTheLimit(t *testing.T) {
 	f := newFixture(t)
 
-	require.Equal(t, strings.Repeat("🚀", 119)+"…", f.insert(strings.Repeat("🚀", 500)).Title)
+	require.Equal(t, strings.Repeat("🚀", 119)+"…", f.insertHuddle(strings.Repeat("🚀", 500)).Title)
 }
 
 func TestMalformedCursorIsInvalid(t *testing.T) {
@@ -173,7 +173,7 @@ func TestMalformedCursorIsInvalid(t *testing.T) {
 
 func TestTurnsArePagedInBothOrders(t *testing.T) {
 	f := newFixture(t)
-	inserted := f.insert("Bakery", make([]string, 501)...)
+	inserted := f.insertHuddle("Bakery", make([]string, 501)...)
 
 	for isDescending, expectedSequence := range map[bool]int{false: 501, true: 1} {
 		query := huddle.TurnQuery{UserID: f.userID, HuddleID: inserted.ID, IsDescending: isDescending}

@@ -14,37 +14,37 @@ import (
 
 func TestCompletedMinutesAreChargedAsTheyCompleteAndTheStartedOneAtTheEnd(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, _ := f.start()
+	ref, _ := f.startHuddle()
 
-	f.advance(time.Second)
+	f.advanceAndMeter(time.Second)
 	require.Equal(t, 30, f.getBalance())
-	f.advance(2*time.Minute + 9*time.Second)
+	f.advanceAndMeter(2*time.Minute + 9*time.Second)
 	require.Equal(t, 28, f.getBalance())
-	f.end(ref)
+	f.endHuddle(ref)
 	require.Equal(t, 27, f.getBalance())
 }
 
 func TestEndChargesTheSameIfTheMeterNeverRan(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, _ := f.start()
+	ref, _ := f.startHuddle()
 
 	f.clock.advance(2*time.Minute + 10*time.Second)
-	f.end(ref)
+	f.endHuddle(ref)
 
 	require.Equal(t, 27, f.getBalance())
 }
 
 func TestPaidSecondsCarryOverToTheNextResume(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, _ := f.start()
-	f.advance(10 * time.Second)
-	f.pause(ref)
-	f.advance(time.Hour)
+	ref, _ := f.startHuddle()
+	f.advanceAndMeter(10 * time.Second)
+	f.pauseHuddle(ref)
+	f.advanceAndMeter(time.Hour)
 
-	f.resume(ref, phone)
-	f.join(ref)
-	f.advance(50 * time.Second)
-	f.pause(ref)
+	f.resumeHuddle(ref, phone)
+	f.joinHuddle(ref)
+	f.advanceAndMeter(50 * time.Second)
+	f.pauseHuddle(ref)
 
 	require.Equal(t, 29, f.getBalance())
 	require.Equal(t, 60, f.getSecondsUsed(ref))
@@ -52,9 +52,9 @@ func TestPaidSecondsCarryOverToTheNextResume(t *testing.T) {
 
 func TestTimeNeverPassesWhatTheCreditsPayFor(t *testing.T) {
 	f := newFixture(t, 2)
-	ref, device := f.start()
+	ref, device := f.startHuddle()
 
-	f.advance(10 * time.Minute)
+	f.advanceAndMeter(10 * time.Minute)
 
 	require.Equal(t, huddle.OutOfCredits, f.waitForPause(device))
 	require.Equal(t, 120, f.getSecondsUsed(ref))
@@ -63,22 +63,22 @@ func TestTimeNeverPassesWhatTheCreditsPayFor(t *testing.T) {
 
 func TestPaidTimeCanBeUsedAtABalanceOfZeroUntilItRunsOut(t *testing.T) {
 	f := newFixture(t, 1)
-	ref, _ := f.start()
-	f.advance(10 * time.Second)
-	f.pause(ref)
-	f.resume(ref, phone)
-	f.join(ref)
+	ref, _ := f.startHuddle()
+	f.advanceAndMeter(10 * time.Second)
+	f.pauseHuddle(ref)
+	f.resumeHuddle(ref, phone)
+	f.joinHuddle(ref)
 
-	f.advance(49 * time.Second)
-	require.Equal(t, huddle.Active, f.get(ref).Status)
-	f.advance(time.Second)
-	require.Equal(t, huddle.OutOfCredits, f.get(ref).PauseReason)
+	f.advanceAndMeter(49 * time.Second)
+	require.Equal(t, huddle.Active, f.getHuddle(ref).Status)
+	f.advanceAndMeter(time.Second)
+	require.Equal(t, huddle.OutOfCredits, f.getHuddle(ref).PauseReason)
 }
 
 func TestCommandsWithoutCreditOrPaidTimeAreOutOfCredits(t *testing.T) {
 	f := newFixture(t, 1)
-	ref, _ := f.start()
-	f.advance(time.Minute)
+	ref, _ := f.startHuddle()
+	f.advanceAndMeter(time.Minute)
 
 	_, createErr := f.CreateHuddle(f.ctx, f.newCreation())
 	_, resumeErr := f.ResumeHuddle(f.ctx, ref, live.Resumption{Client: phone})
@@ -91,20 +91,20 @@ func TestCommandsWithoutCreditOrPaidTimeAreOutOfCredits(t *testing.T) {
 
 func TestPurchaseInTheLastMinuteKeepsTheHuddleActive(t *testing.T) {
 	f := newFixture(t, 1)
-	ref, _ := f.start()
-	f.advance(59 * time.Second)
+	ref, _ := f.startHuddle()
+	f.advanceAndMeter(59 * time.Second)
 
-	f.grant(30)
-	f.advance(2 * time.Second)
+	f.grantCredits(30)
+	f.advanceAndMeter(2 * time.Second)
 
-	require.Equal(t, huddle.Active, f.get(ref).Status)
+	require.Equal(t, huddle.Active, f.getHuddle(ref).Status)
 	require.Equal(t, 30, f.getBalance())
 }
 
 func TestDeletingAnActiveHuddleChargesTheStartedMinute(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, _ := f.start()
-	f.advance(61 * time.Second)
+	ref, _ := f.startHuddle()
+	f.advanceAndMeter(61 * time.Second)
 
 	require.NoError(t, f.DeleteHuddle(f.ctx, ref))
 
@@ -113,37 +113,37 @@ func TestDeletingAnActiveHuddleChargesTheStartedMinute(t *testing.T) {
 
 func TestDisconnectIsChargedToTheLastHeartbeat(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, device := f.start()
-	f.advance(50 * time.Second)
+	ref, device := f.startHuddle()
+	f.advanceAndMeter(50 * time.Second)
 
 	device.disconnect()
-	f.advance(14 * time.Second)
-	require.Equal(t, huddle.Active, f.get(ref).Status)
-	f.advance(time.Second)
+	f.advanceAndMeter(14 * time.Second)
+	require.Equal(t, huddle.Active, f.getHuddle(ref).Status)
+	f.advanceAndMeter(time.Second)
 
-	require.Equal(t, huddle.Disconnected, f.get(ref).PauseReason)
+	require.Equal(t, huddle.Disconnected, f.getHuddle(ref).PauseReason)
 	require.Equal(t, 50, f.getSecondsUsed(ref))
 	require.Equal(t, 29, f.getBalance())
 }
 
 func TestHuddleThatIsNeverJoinedIsChargedFifteenSeconds(t *testing.T) {
 	f := newFixture(t, 30)
-	ref := f.create(f.newCreation())
+	ref := f.createHuddle(f.newCreation())
 
-	f.advance(time.Hour)
+	f.advanceAndMeter(time.Hour)
 
-	require.Equal(t, huddle.Disconnected, f.get(ref).PauseReason)
+	require.Equal(t, huddle.Disconnected, f.getHuddle(ref).PauseReason)
 	require.Equal(t, 15, f.getSecondsUsed(ref))
 }
 
 func TestResumeAfterACrashDoesNotChargeTheDowntime(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, device := f.start()
-	f.advance(70 * time.Second)
+	ref, device := f.startHuddle()
+	f.advanceAndMeter(70 * time.Second)
 	device.disconnect()
 
 	f.clock.advance(time.Hour)
-	resumed := f.startInstance().resume(ref, phone)
+	resumed := f.startInstance().resumeHuddle(ref, phone)
 
 	require.Equal(t, 70, resumed.GetSecondsUsed(f.clock.Now()))
 	require.Equal(t, 28, f.getBalance())
@@ -156,15 +156,15 @@ func TestWaitingForTheModelToLoadIsNotCharged(t *testing.T) {
 		close(loading)
 		<-loaded
 	})
-	ref := f.create(f.newCreation())
-	f.join(ref)
+	ref := f.createHuddle(f.newCreation())
+	f.joinHuddle(ref)
 	<-loading
 
-	f.advance(30 * time.Second)
+	f.advanceAndMeter(30 * time.Second)
 	f.waitUntil(func() bool { return f.getSecondsUsed(ref) == 0 })
 	close(loaded)
 	f.waitForRound(ref)
-	f.advance(40 * time.Second)
+	f.advanceAndMeter(40 * time.Second)
 
 	require.Equal(t, 40, f.getSecondsUsed(ref))
 	require.Equal(t, 30, f.getBalance())

@@ -14,51 +14,51 @@ import (
 
 // failNextRound makes the model fail on a new user turn, and waits for the pause.
 func (f *fixture) failNextRound(ref huddle.Ref, device *fakeDevice) {
-	f.panel.fail(panel.ErrModelUnavailable)
-	f.say(ref)
+	f.panel.setFailure(panel.ErrModelUnavailable)
+	f.createUserTurn(ref)
 	require.Equal(f.t, huddle.PanelUnavailable, f.waitForPause(device))
 	f.panel.beforeSegment.Store(nil)
 }
 
 // resumeWithoutReply resumes a huddle whose opening round was played, so that no round starts.
 func (f *fixture) resumeWithoutReply(ref huddle.Ref) *fakeDevice {
-	f.play(ref, f.listTurns(ref)[3], 2)
-	f.pause(ref)
-	f.resume(ref, phone)
-	return f.join(ref)
+	f.reportPlayback(ref, f.listTurns(ref)[3], 2)
+	f.pauseHuddle(ref)
+	f.resumeHuddle(ref, phone)
+	return f.joinHuddle(ref)
 }
 
 func TestModelFailureAfterAReplyRefundsTheRunningMinute(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, device := f.start()
-	f.advance(2*time.Minute + 10*time.Second)
+	ref, device := f.startHuddle()
+	f.advanceAndMeter(2*time.Minute + 10*time.Second)
 
 	f.failNextRound(ref, device)
 
 	require.Equal(t, 28, f.getBalance())
 	require.Equal(t, 120, f.getSecondsUsed(ref))
-	require.Equal(t, 2, f.get(ref).ChargedMinutes)
+	require.Equal(t, 2, f.getHuddle(ref).ChargedMinutes)
 }
 
 func TestModelFailureDropsAStretchThatProducedNothing(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, _ := f.start()
-	f.advance(10 * time.Second)
+	ref, _ := f.startHuddle()
+	f.advanceAndMeter(10 * time.Second)
 	device := f.resumeWithoutReply(ref)
-	f.advance(3 * time.Minute)
+	f.advanceAndMeter(3 * time.Minute)
 
 	f.failNextRound(ref, device)
 
 	require.Equal(t, 29, f.getBalance())
 	require.Equal(t, 10, f.getSecondsUsed(ref))
-	require.Equal(t, 1, f.get(ref).ChargedMinutes)
+	require.Equal(t, 1, f.getHuddle(ref).ChargedMinutes)
 }
 
 func TestModelFailureKeepsTheWholeMinutesOfAStretchWithATranscript(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, _ := f.start()
+	ref, _ := f.startHuddle()
 	device := f.resumeWithoutReply(ref)
-	f.advance(3*time.Minute + 10*time.Second)
+	f.advanceAndMeter(3*time.Minute + 10*time.Second)
 	_, err := f.pool.Exec(f.ctx, `UPDATE huddles SET last_transcribed_at = $2 WHERE id = $1`, ref.ID, f.clock.Now())
 	require.NoError(t, err)
 
@@ -70,14 +70,14 @@ func TestModelFailureKeepsTheWholeMinutesOfAStretchWithATranscript(t *testing.T)
 func TestRunningMinuteIsRefundedThreeTimesADayAtMost(t *testing.T) {
 	f := newFixture(t, 30)
 	failInFirstMinute := func() (balance int) {
-		ref, device := f.start()
-		f.advance(10 * time.Second)
+		ref, device := f.startHuddle()
+		f.advanceAndMeter(10 * time.Second)
 		f.failNextRound(ref, device)
 		return f.getBalance()
 	}
 
 	balances := []int{failInFirstMinute(), failInFirstMinute(), failInFirstMinute(), failInFirstMinute()}
-	f.advance(24 * time.Hour)
+	f.advanceAndMeter(24 * time.Hour)
 	balances = append(balances, failInFirstMinute())
 
 	require.Equal(t, []int{30, 30, 30, 29, 29}, balances)
@@ -85,11 +85,11 @@ func TestRunningMinuteIsRefundedThreeTimesADayAtMost(t *testing.T) {
 
 func TestResumeAfterAModelFailureAnswersTheLastTurn(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, device := f.start()
+	ref, device := f.startHuddle()
 	f.failNextRound(ref, device)
 
-	f.resume(ref, phone)
-	f.join(ref)
+	f.resumeHuddle(ref, phone)
+	f.joinHuddle(ref)
 	f.waitForRound(ref)
 
 	require.Equal(t, []string{"played:Go on.", "pending:", "pending:", "pending:"}, f.describeTurns(ref))
@@ -102,9 +102,9 @@ func TestRoundIsRetriedAfterAFailureOfTheServersOwn(t *testing.T) {
 		return errors.New("connection reset")
 	}))
 
-	ref, _ := f.start()
+	ref, _ := f.startHuddle()
 
-	require.Equal(t, huddle.Active, f.get(ref).Status)
+	require.Equal(t, huddle.Active, f.getHuddle(ref).Status)
 	require.Len(t, f.listTurns(ref), 4)
 }
 
@@ -112,7 +112,7 @@ func TestPanicInThePanelPausesOnlyItsHuddle(t *testing.T) {
 	f := newFixture(t, 30)
 	f.panel.beforeSegment.Store(new(func(context.Context, int, int) error { panic("index out of range") }))
 
-	device := f.join(f.create(f.newCreation()))
+	device := f.joinHuddle(f.createHuddle(f.newCreation()))
 
 	require.Equal(t, huddle.PanelUnavailable, f.waitForPause(device))
 }

@@ -86,12 +86,12 @@ func (f *fixture) HandleEvent(event notify.Event) { f.WakeLoop(event.HuddleID) }
 func (f fixture) addUser(balance int) *fixture {
 	f.userID = testdb.InsertUser(f.t, f.pool)
 	if balance > 0 {
-		f.grant(balance)
+		f.grantCredits(balance)
 	}
 	return &f
 }
 
-func (f *fixture) grant(creditCount int) {
+func (f *fixture) grantCredits(creditCount int) {
 	_, err := credit.NewService(f.pool, f.clock, nil).Grant(f.ctx, f.userID, creditCount, uuid.NewString())
 	require.NoError(f.t, err)
 }
@@ -100,7 +100,7 @@ func (f *fixture) newCreation() live.Creation {
 	return live.Creation{Draft: huddle.Draft{ID: uuid.New(), Topic: "A second bakery"}, UserID: f.userID, Client: phone}
 }
 
-func (f *fixture) create(creation live.Creation) huddle.Ref {
+func (f *fixture) createHuddle(creation live.Creation) huddle.Ref {
 	_, err := f.CreateHuddle(f.ctx, creation)
 	require.NoError(f.t, err)
 	return huddle.Ref{ID: creation.ID, UserID: creation.UserID}
@@ -109,20 +109,20 @@ func (f *fixture) create(creation live.Creation) huddle.Ref {
 func (f *fixture) createPaused() huddle.Ref {
 	creation := f.newCreation()
 	creation.IsPaused = true
-	return f.create(creation)
+	return f.createHuddle(creation)
 }
 
-// start creates a huddle, joins it, and waits until the opening round is generated.
-func (f *fixture) start() (huddle.Ref, *fakeDevice) {
-	ref := f.create(f.newCreation())
-	device := f.join(ref)
+// startHuddle creates a huddle, joins it, and waits until the opening round is generated.
+func (f *fixture) startHuddle() (huddle.Ref, *fakeDevice) {
+	ref := f.createHuddle(f.newCreation())
+	device := f.joinHuddle(ref)
 	f.waitForRound(ref)
 	return ref, device
 }
 
-func (f *fixture) join(ref huddle.Ref) *fakeDevice {
+func (f *fixture) joinHuddle(ref huddle.Ref) *fakeDevice {
 	device := &fakeDevice{}
-	run, err := f.JoinHuddle(f.ctx, ref, f.get(ref).Epoch, device)
+	run, err := f.JoinHuddle(f.ctx, ref, f.getHuddle(ref).Epoch, device)
 	require.NoError(f.t, err)
 	ctx, cancel := context.WithCancel(f.ctx)
 	ended := make(chan struct{})
@@ -137,49 +137,49 @@ func (f *fixture) join(ref huddle.Ref) *fakeDevice {
 	return device
 }
 
-// advance moves the clock and meters, as the ticker would.
-func (f *fixture) advance(duration time.Duration) {
+// advanceAndMeter moves the clock and meters, as the ticker would.
+func (f *fixture) advanceAndMeter(duration time.Duration) {
 	f.clock.advance(duration)
 	require.NoError(f.t, f.MeterHuddles(f.ctx))
 }
 
-func (f *fixture) pause(ref huddle.Ref) huddle.Huddle {
+func (f *fixture) pauseHuddle(ref huddle.Ref) huddle.Huddle {
 	paused, err := f.PauseHuddle(f.ctx, ref, huddle.PausedByUser, live.Stop{})
 	require.NoError(f.t, err)
 	return paused
 }
 
-func (f *fixture) end(ref huddle.Ref) huddle.Huddle {
+func (f *fixture) endHuddle(ref huddle.Ref) huddle.Huddle {
 	ended, err := f.EndHuddle(f.ctx, ref, live.Stop{})
 	require.NoError(f.t, err)
 	return ended
 }
 
-func (f *fixture) resume(ref huddle.Ref, client live.Client) huddle.Huddle {
+func (f *fixture) resumeHuddle(ref huddle.Ref, client live.Client) huddle.Huddle {
 	resumed, err := f.ResumeHuddle(f.ctx, ref, live.Resumption{Client: client})
 	require.NoError(f.t, err)
 	return resumed
 }
 
 func (f *fixture) newTurn(ref huddle.Ref) live.TurnCreation {
-	return live.TurnCreation{ID: uuid.New(), Epoch: f.get(ref).Epoch, Text: "Go on.", Source: "voice"}
+	return live.TurnCreation{ID: uuid.New(), Epoch: f.getHuddle(ref).Epoch, Text: "Go on.", Source: "voice"}
 }
 
-func (f *fixture) say(ref huddle.Ref) huddle.Turn {
+func (f *fixture) createUserTurn(ref huddle.Ref) huddle.Turn {
 	turn, err := f.CreateTurn(f.ctx, ref, f.newTurn(ref))
 	require.NoError(f.t, err)
 	return turn
 }
 
 func (f *fixture) newPlayback(ref huddle.Ref, turn huddle.Turn, segmentCount int) live.Playback {
-	return live.Playback{Epoch: f.get(ref).Epoch, Position: live.Position{TurnID: turn.ID, SegmentCount: segmentCount}}
+	return live.Playback{Epoch: f.getHuddle(ref).Epoch, Position: live.Position{TurnID: turn.ID, SegmentCount: segmentCount}}
 }
 
-func (f *fixture) play(ref huddle.Ref, turn huddle.Turn, segmentCount int) {
+func (f *fixture) reportPlayback(ref huddle.Ref, turn huddle.Turn, segmentCount int) {
 	require.NoError(f.t, f.ReportPlayback(f.ctx, ref, f.newPlayback(ref, turn, segmentCount)))
 }
 
-func (f *fixture) get(ref huddle.Ref) huddle.Huddle {
+func (f *fixture) getHuddle(ref huddle.Ref) huddle.Huddle {
 	found, err := f.GetHuddle(f.ctx, ref)
 	require.NoError(f.t, err)
 	return found
@@ -191,7 +191,9 @@ func (f *fixture) getBalance() int {
 	return balance
 }
 
-func (f *fixture) getSecondsUsed(ref huddle.Ref) int { return f.get(ref).GetSecondsUsed(f.clock.Now()) }
+func (f *fixture) getSecondsUsed(ref huddle.Ref) int {
+	return f.getHuddle(ref).GetSecondsUsed(f.clock.Now())
+}
 
 func (f *fixture) listTurns(ref huddle.Ref) []huddle.Turn {
 	turns, err := huddle.ListTranscript(f.ctx, f.pool, ref.ID, 0)
@@ -209,7 +211,7 @@ func (f *fixture) describeTurns(ref huddle.Ref) []string {
 }
 
 func (f *fixture) waitForRound(ref huddle.Ref) {
-	f.waitUntil(func() bool { return !f.get(ref).IsRoundOpen })
+	f.waitUntil(func() bool { return !f.getHuddle(ref).IsRoundOpen })
 }
 
 func (f *fixture) waitForPause(device *fakeDevice) huddle.PauseReason {

@@ -18,7 +18,7 @@ import (
 func TestTopicIsTheFirstTurnAndThePanelAnswersIt(t *testing.T) {
 	f := newFixture(t, 30)
 
-	ref, _ := f.start()
+	ref, _ := f.startHuddle()
 
 	turns := f.listTurns(ref)
 	require.Equal(t, huddle.User, turns[0].Speaker)
@@ -29,7 +29,7 @@ func TestTopicIsTheFirstTurnAndThePanelAnswersIt(t *testing.T) {
 func TestRepeatedCreationReturnsTheStoredHuddle(t *testing.T) {
 	f := newFixture(t, 30)
 	creation := f.newCreation()
-	expected := f.get(f.create(creation))
+	expected := f.getHuddle(f.createHuddle(creation))
 
 	repeated, err := f.CreateHuddle(f.ctx, creation)
 
@@ -59,10 +59,10 @@ func TestTopicOfSpacesAroundTwoCharactersIsInvalid(t *testing.T) {
 
 func TestStartingAHuddlePausesAndSettlesTheActiveOne(t *testing.T) {
 	f := newFixture(t, 30)
-	_, device := f.start()
-	f.advance(10 * time.Second)
+	_, device := f.startHuddle()
+	f.advanceAndMeter(10 * time.Second)
 
-	f.create(f.newCreation())
+	f.createHuddle(f.newCreation())
 
 	require.Equal(t, huddle.OtherHuddle, f.waitForPause(device))
 	require.Equal(t, 29, f.getBalance())
@@ -71,21 +71,21 @@ func TestStartingAHuddlePausesAndSettlesTheActiveOne(t *testing.T) {
 func TestBalanceIsCheckedAfterTheOtherHuddleIsSettled(t *testing.T) {
 	f := newFixture(t, 1)
 	other := f.createPaused()
-	ref, _ := f.start()
-	f.advance(10 * time.Second)
+	ref, _ := f.startHuddle()
+	f.advanceAndMeter(10 * time.Second)
 
 	_, err := f.ResumeHuddle(f.ctx, other, live.Resumption{Client: phone})
 
 	requireCode(t, apperror.OutOfCredits, err)
-	require.Equal(t, huddle.OtherHuddle, f.get(ref).PauseReason)
+	require.Equal(t, huddle.OtherHuddle, f.getHuddle(ref).PauseReason)
 }
 
 func TestMovingToAnotherDeviceSettlesNothing(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, device := f.start()
-	f.advance(10 * time.Second)
+	ref, device := f.startHuddle()
+	f.advanceAndMeter(10 * time.Second)
 
-	resumed := f.resume(ref, browser)
+	resumed := f.resumeHuddle(ref, browser)
 
 	require.Equal(t, huddle.OtherDevice, f.waitForPause(device))
 	require.Equal(t, 2, resumed.Epoch)
@@ -107,7 +107,7 @@ func TestSimultaneousResumesLeaveOneOwnerAndOneCharge(t *testing.T) {
 		})
 	}
 	resumes.Wait()
-	f.advance(10 * time.Second)
+	f.advanceAndMeter(10 * time.Second)
 
 	var owners []string
 	for _, resumed := range results.list() {
@@ -115,7 +115,7 @@ func TestSimultaneousResumesLeaveOneOwnerAndOneCharge(t *testing.T) {
 			owners = append(owners, resumed.ClientID)
 		}
 	}
-	require.Equal(t, []string{f.get(ref).ClientID}, owners)
+	require.Equal(t, []string{f.getHuddle(ref).ClientID}, owners)
 	require.Equal(t, 29, f.getBalance())
 }
 
@@ -132,14 +132,14 @@ func TestSimultaneousStartsLeaveOneActiveHuddle(t *testing.T) {
 	}
 	resumes.Wait()
 
-	statuses := []huddle.Status{f.get(refs[0]).Status, f.get(refs[1]).Status, f.get(refs[2]).Status}
+	statuses := []huddle.Status{f.getHuddle(refs[0]).Status, f.getHuddle(refs[1]).Status, f.getHuddle(refs[2]).Status}
 	require.ElementsMatch(t, []huddle.Status{huddle.Active, huddle.Paused, huddle.Paused}, statuses)
 }
 
 func TestRepeatedAutomaticResumeKeepsItsEpoch(t *testing.T) {
 	f := newFixture(t, 30)
-	ref := f.create(f.newCreation())
-	f.advance(time.Minute)
+	ref := f.createHuddle(f.newCreation())
+	f.advanceAndMeter(time.Minute)
 	resumption := live.Resumption{Client: phone, ExpectedEpoch: new(1)}
 
 	for range 2 {
@@ -155,11 +155,11 @@ func TestAutomaticResumeNeverOverridesWhatTheUserDidElsewhere(t *testing.T) {
 		act      func(ref huddle.Ref)
 		expected apperror.Code
 	}{
-		{func(ref huddle.Ref) { f.resume(ref, browser) }, apperror.StaleEpoch},
-		{func(ref huddle.Ref) { f.end(ref) }, apperror.HuddleNotActive},
-		{func(huddle.Ref) { f.create(f.newCreation()) }, apperror.HuddleNotActive},
+		{func(ref huddle.Ref) { f.resumeHuddle(ref, browser) }, apperror.StaleEpoch},
+		{func(ref huddle.Ref) { f.endHuddle(ref) }, apperror.HuddleNotActive},
+		{func(huddle.Ref) { f.createHuddle(f.newCreation()) }, apperror.HuddleNotActive},
 	} {
-		ref := f.create(f.newCreation())
+		ref := f.createHuddle(f.newCreation())
 		scenario.act(ref)
 
 		_, err := f.ResumeHuddle(f.ctx, ref, live.Resumption{Client: phone, ExpectedEpoch: new(1)})
@@ -170,21 +170,21 @@ func TestAutomaticResumeNeverOverridesWhatTheUserDidElsewhere(t *testing.T) {
 
 func TestAutomaticResumeOfADisconnectedHuddleLeavesAnotherActiveHuddleAlone(t *testing.T) {
 	f := newFixture(t, 30)
-	disconnected := f.create(f.newCreation())
-	f.advance(time.Minute)
-	active := f.create(f.newCreation())
+	disconnected := f.createHuddle(f.newCreation())
+	f.advanceAndMeter(time.Minute)
+	active := f.createHuddle(f.newCreation())
 
 	_, err := f.ResumeHuddle(f.ctx, disconnected, live.Resumption{Client: phone, ExpectedEpoch: new(1)})
 
 	requireCode(t, apperror.HuddleNotActive, err)
-	require.Equal(t, huddle.Active, f.get(active).Status)
+	require.Equal(t, huddle.Active, f.getHuddle(active).Status)
 }
 
 func TestDeviceThatLostTheHuddleChangesNothing(t *testing.T) {
 	f := newFixture(t, 30)
-	ref := f.create(f.newCreation())
+	ref := f.createHuddle(f.newCreation())
 	turn := f.newTurn(ref)
-	expected := f.resume(ref, browser)
+	expected := f.resumeHuddle(ref, browser)
 
 	_, pauseErr := f.PauseHuddle(f.ctx, ref, huddle.PausedByUser, live.Stop{Epoch: &turn.Epoch})
 	_, endErr := f.EndHuddle(f.ctx, ref, live.Stop{Epoch: &turn.Epoch})
@@ -194,24 +194,24 @@ func TestDeviceThatLostTheHuddleChangesNothing(t *testing.T) {
 	for _, err := range []error{pauseErr, endErr, turnErr, roundErr} {
 		requireCode(t, apperror.StaleEpoch, err)
 	}
-	require.Equal(t, expected, f.get(ref))
+	require.Equal(t, expected, f.getHuddle(ref))
 }
 
 func TestRepeatedEndQueuesTheSummariesOnce(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, _ := f.start()
+	ref, _ := f.startHuddle()
 
-	require.Equal(t, f.end(ref), f.end(ref))
+	require.Equal(t, f.endHuddle(ref), f.endHuddle(ref))
 
 	require.Equal(t, []uuid.UUID{ref.ID}, f.panel.summarized.list())
 }
 
 func TestEndedHuddleCanBeResumed(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, _ := f.start()
-	f.end(ref)
+	ref, _ := f.startHuddle()
+	f.endHuddle(ref)
 
-	require.Equal(t, huddle.Active, f.resume(ref, phone).Status)
+	require.Equal(t, huddle.Active, f.resumeHuddle(ref, phone).Status)
 }
 
 func TestNeverStartedHuddleCostsNothingAndGetsNoModelWork(t *testing.T) {
@@ -219,9 +219,9 @@ func TestNeverStartedHuddleCostsNothingAndGetsNoModelWork(t *testing.T) {
 	ref := f.createPaused()
 
 	require.NoError(t, f.ShareAttachment(f.ctx, f.userID, ref.ID, testdb.InsertAttachment(t, f.pool, ref.ID)))
-	f.advance(time.Hour)
+	f.advanceAndMeter(time.Hour)
 
-	require.Nil(t, f.end(ref).RoundID)
+	require.Nil(t, f.endHuddle(ref).RoundID)
 	require.Empty(t, f.panel.summarized.list())
 	require.Equal(t, 30, f.getBalance())
 }
@@ -232,7 +232,7 @@ func TestFourthNeverStartedHuddleReplacesTheOldest(t *testing.T) {
 
 	for range 4 {
 		refs = append(refs, f.createPaused())
-		f.advance(time.Second)
+		f.advanceAndMeter(time.Second)
 	}
 
 	listed, err := f.ListHuddles(f.ctx, f.userID, "", "")

@@ -34,9 +34,9 @@ func (f *fixture) waitForPendingTurns(device *fakeDevice, sequences ...int) {
 
 // startStalled starts a huddle whose opening round waits before one segment until it is cancelled.
 func (f *fixture) startStalled(turnIndex, segmentIndex int) (ref huddle.Ref, device *fakeDevice, cancelled <-chan struct{}) {
-	stalled, cancelled := f.panel.stall(turnIndex, segmentIndex)
-	ref = f.create(f.newCreation())
-	device = f.join(ref)
+	stalled, cancelled := f.panel.blockGeneration(turnIndex, segmentIndex)
+	ref = f.createHuddle(f.newCreation())
+	device = f.joinHuddle(ref)
 	<-stalled
 	return ref, device, cancelled
 }
@@ -51,7 +51,7 @@ func TestEachSegmentIsEmittedAsItArrives(t *testing.T) {
 
 func TestCommandOnAnotherInstanceReachesTheDevice(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, device := f.start()
+	ref, device := f.startHuddle()
 
 	f.startInstance().createRound(ref, live.RoundCreation{ID: uuid.New(), Epoch: 1})
 
@@ -60,11 +60,11 @@ func TestCommandOnAnotherInstanceReachesTheDevice(t *testing.T) {
 
 func TestNewSocketGetsThePendingTurnsWithoutAModelCall(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, device := f.start()
-	f.play(ref, f.listTurns(ref)[1], 2)
+	ref, device := f.startHuddle()
+	f.reportPlayback(ref, f.listTurns(ref)[1], 2)
 	device.disconnect()
 
-	f.waitForPendingTurns(f.join(ref), 3, 4)
+	f.waitForPendingTurns(f.joinHuddle(ref), 3, 4)
 
 	require.Len(t, f.panel.requests.list(), 3)
 }
@@ -74,10 +74,10 @@ func TestLoopThatMovesInMidRoundKeepsWhatWasEmittedAndFinishesTheRound(t *testin
 	ref, _, cancelled := f.startStalled(1, 1)
 
 	other := f.startInstance()
-	other.join(ref)
+	other.joinHuddle(ref)
 	<-cancelled
 	other.waitForRound(ref)
-	other.play(ref, f.listTurns(ref)[3], 2)
+	other.reportPlayback(ref, f.listTurns(ref)[3], 2)
 
 	expected := []string{"played:skeptic0. skeptic1.", "played:builder0.", "played:humanist0. humanist1."}
 	require.Equal(t, expected, f.describeTurns(ref))
@@ -88,7 +88,7 @@ func TestLoopThatMovesBeforeATurnsFirstSegmentGeneratesThatTurnAgain(t *testing.
 	ref, device, _ := f.startStalled(2, 0)
 	device.disconnect()
 
-	f.waitForPendingTurns(f.join(ref), 2, 3, 5)
+	f.waitForPendingTurns(f.joinHuddle(ref), 2, 3, 5)
 }
 
 func TestSecondJoinOfOneSocketDoesNotCutTheTurn(t *testing.T) {
@@ -106,10 +106,10 @@ func TestSecondJoinOfOneSocketDoesNotCutTheTurn(t *testing.T) {
 
 func TestWhatWasPlayedOfflineIsStoredByTheResume(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, device := f.start()
+	ref, device := f.startHuddle()
 	position := live.Position{TurnID: f.listTurns(ref)[2].ID, SegmentCount: 1}
 	device.disconnect()
-	f.advance(time.Minute)
+	f.advanceAndMeter(time.Minute)
 
 	resumed, err := f.ResumeHuddle(f.ctx, ref, live.Resumption{Client: phone, ExpectedEpoch: new(1), Position: &position})
 
@@ -122,7 +122,7 @@ func TestPauseCancelsTheModelCallAndEmitsTheDiscards(t *testing.T) {
 	f := newFixture(t, 30)
 	ref, device, cancelled := f.startStalled(1, 1)
 
-	f.pause(ref)
+	f.pauseHuddle(ref)
 
 	<-cancelled
 	require.Equal(t, huddle.PausedByUser, f.waitForPause(device))
@@ -131,7 +131,7 @@ func TestPauseCancelsTheModelCallAndEmitsTheDiscards(t *testing.T) {
 
 func TestPlayedTextOfAnActiveHuddleIsFoundBySearch(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, _ := f.start()
+	ref, _ := f.startHuddle()
 	countMatches := func() int {
 		found, err := f.ListHuddles(f.ctx, f.userID, "builder1", "")
 		require.NoError(t, err)
@@ -139,7 +139,7 @@ func TestPlayedTextOfAnActiveHuddleIsFoundBySearch(t *testing.T) {
 	}
 	require.Zero(t, countMatches())
 
-	f.play(ref, f.listTurns(ref)[2], 2)
+	f.reportPlayback(ref, f.listTurns(ref)[2], 2)
 
 	require.Equal(t, 1, countMatches())
 }

@@ -42,28 +42,28 @@ func isAccepted(t *rapid.T, err error) bool {
 	return err == nil
 }
 
-func (m *ledgerMachine) join(ref huddle.Ref) {
-	m.device = m.f.join(ref)
+func (m *ledgerMachine) joinHuddle(ref huddle.Ref) {
+	m.device = m.f.joinHuddle(ref)
 	m.f.waitForRound(ref)
 }
 
 func (m *ledgerMachine) Buy(t *rapid.T) {
 	creditCount := rapid.IntRange(1, 4).Draw(t, "creditCount")
-	m.f.grant(creditCount)
+	m.f.grantCredits(creditCount)
 	m.grantedCount += creditCount
 }
 
 func (m *ledgerMachine) Start(t *rapid.T) {
 	if created, err := m.f.CreateHuddle(m.f.ctx, m.f.newCreation()); isAccepted(t, err) {
 		m.refs = append(m.refs, huddle.Ref{ID: created.ID, UserID: created.UserID})
-		m.join(m.refs[len(m.refs)-1])
+		m.joinHuddle(m.refs[len(m.refs)-1])
 	}
 }
 
 func (m *ledgerMachine) Resume(t *rapid.T) {
 	ref, client := m.drawRef(t), rapid.SampledFrom([]live.Client{phone, browser}).Draw(t, "client")
 	if _, err := m.f.ResumeHuddle(m.f.ctx, ref, live.Resumption{Client: client}); isAccepted(t, err) {
-		m.join(ref)
+		m.joinHuddle(ref)
 	}
 }
 
@@ -83,7 +83,7 @@ func (m *ledgerMachine) Stop(t *rapid.T) {
 func (m *ledgerMachine) Wait(t *rapid.T) {
 	m.f.clock.advance(time.Duration(rapid.IntRange(1, 150).Draw(t, "seconds")) * 997 * time.Millisecond)
 	if rapid.Bool().Draw(t, "isMetered") {
-		m.f.advance(0)
+		m.f.advanceAndMeter(0)
 	}
 }
 
@@ -92,9 +92,9 @@ func (m *ledgerMachine) Disconnect(*rapid.T) { m.device.disconnect() }
 func (m *ledgerMachine) FailModel(t *rapid.T) {
 	ref := m.drawRef(t)
 	if _, err := m.f.ResumeHuddle(m.f.ctx, ref, live.Resumption{Client: phone}); isAccepted(t, err) {
-		m.join(ref)
-		m.f.panel.fail(panel.ErrModelUnavailable)
-		m.f.say(ref)
+		m.joinHuddle(ref)
+		m.f.panel.setFailure(panel.ErrModelUnavailable)
+		m.f.createUserTurn(ref)
 		m.f.waitForRound(ref)
 		m.f.panel.beforeSegment.Store(nil)
 	}

@@ -27,31 +27,31 @@ func (f *fixture) createRound(ref huddle.Ref, creation live.RoundCreation) huddl
 
 func TestPositionIsCumulativeAndNeverGoesBack(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, _ := f.start()
+	ref, _ := f.startHuddle()
 	turns := f.listTurns(ref)
 
-	f.play(ref, turns[2], 1)
-	f.play(ref, turns[2], 0)
-	f.play(ref, turns[1], 1)
+	f.reportPlayback(ref, turns[2], 1)
+	f.reportPlayback(ref, turns[2], 0)
+	f.reportPlayback(ref, turns[1], 1)
 
 	require.Equal(t, []string{"played:skeptic0. skeptic1.", "pending:builder0.", "pending:"}, f.describeTurns(ref))
 }
 
 func TestSpeakerFollowsPlayback(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, _ := f.start()
+	ref, _ := f.startHuddle()
 	playback := f.newPlayback(ref, f.listTurns(ref)[3], 2)
 
 	require.NoError(t, f.ReportPlayback(f.ctx, ref, playback))
-	require.Equal(t, huddle.Humanist, f.get(ref).CurrentSpeaker)
+	require.Equal(t, huddle.Humanist, f.getHuddle(ref).CurrentSpeaker)
 	playback.IsFinished = true
 	require.NoError(t, f.ReportPlayback(f.ctx, ref, playback))
-	require.Equal(t, huddle.User, f.get(ref).CurrentSpeaker)
+	require.Equal(t, huddle.User, f.getHuddle(ref).CurrentSpeaker)
 }
 
 func TestUserTurnKeepsThePlayedPartAndDiscardsTheRest(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, device := f.start()
+	ref, device := f.startHuddle()
 	device.disconnect()
 	creation := f.newTurn(ref)
 	creation.Position = &live.Position{TurnID: f.listTurns(ref)[1].ID, SegmentCount: 1}
@@ -64,17 +64,17 @@ func TestUserTurnKeepsThePlayedPartAndDiscardsTheRest(t *testing.T) {
 
 func TestRepeatedTurnChangesNothingEvenAfterAPause(t *testing.T) {
 	f := newFixture(t, 30)
-	ref := f.create(f.newCreation())
+	ref := f.createHuddle(f.newCreation())
 	creation := f.newTurn(ref)
 	expected, err := f.CreateTurn(f.ctx, ref, creation)
 	require.NoError(t, err)
-	paused := f.pause(ref)
+	paused := f.pauseHuddle(ref)
 
 	repeated, err := f.CreateTurn(f.ctx, ref, creation)
 
 	require.NoError(t, err)
 	require.Equal(t, expected, repeated)
-	require.Equal(t, paused, f.get(ref))
+	require.Equal(t, paused, f.getHuddle(ref))
 }
 
 func TestTurnForAPausedHuddleIsRefused(t *testing.T) {
@@ -88,7 +88,7 @@ func TestTurnForAPausedHuddleIsRefused(t *testing.T) {
 
 func TestTurnIDThatIsTakenIsAConflictAndDiscardsNothing(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, _ := f.start()
+	ref, _ := f.startHuddle()
 	round := f.createRound(ref, live.RoundCreation{ID: uuid.New(), Epoch: 1})
 	expected := f.listTurns(ref)
 	foreignTurn := f.listTurns(f.addUser(30).createPaused())[0]
@@ -115,9 +115,9 @@ func TestInterruptCancelsTheModelCall(t *testing.T) {
 
 func TestLateInterruptLeavesTheNextRoundAlone(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, _ := f.start()
+	ref, _ := f.startHuddle()
 	interrupted := f.listTurns(ref)[1]
-	f.say(ref)
+	f.createUserTurn(ref)
 	f.waitForRound(ref)
 
 	require.NoError(t, f.InterruptTurn(f.ctx, ref, f.newPlayback(ref, interrupted, 1)))
@@ -127,7 +127,7 @@ func TestLateInterruptLeavesTheNextRoundAlone(t *testing.T) {
 
 func TestSkipCutsTheTurnAndRegeneratesTheRestOfItsRound(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, _ := f.start()
+	ref, _ := f.startHuddle()
 	turns := f.listTurns(ref)
 
 	round := f.createRound(ref, f.newSkip(ref, turns[1]))
@@ -140,7 +140,7 @@ func TestSkipCutsTheTurnAndRegeneratesTheRestOfItsRound(t *testing.T) {
 
 func TestSkipBeforeTheFirstSegmentTellsThePanelWhomToLeaveOut(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, _ := f.start()
+	ref, _ := f.startHuddle()
 	skip := f.newSkip(ref, f.listTurns(ref)[1])
 	skip.Position.SegmentCount = 0
 
@@ -151,7 +151,7 @@ func TestSkipBeforeTheFirstSegmentTellsThePanelWhomToLeaveOut(t *testing.T) {
 
 func TestSkippingEveryTurnReturnsTheFloorAfterTheLast(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, _ := f.start()
+	ref, _ := f.startHuddle()
 	var hasReplies []bool
 
 	for index := 1; index <= 3; index++ {
@@ -164,7 +164,7 @@ func TestSkippingEveryTurnReturnsTheFloorAfterTheLast(t *testing.T) {
 
 func TestRepeatedRoundChangesNothing(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, _ := f.start()
+	ref, _ := f.startHuddle()
 	skip := f.newSkip(ref, f.listTurns(ref)[1])
 	f.createRound(ref, skip)
 	expected := f.listTurns(ref)
@@ -176,7 +176,7 @@ func TestRepeatedRoundChangesNothing(t *testing.T) {
 
 func TestAttachmentSharedTwiceAddsOneTurnAndOneRound(t *testing.T) {
 	f := newFixture(t, 30)
-	ref, _ := f.start()
+	ref, _ := f.startHuddle()
 	attachmentID := testdb.InsertAttachment(t, f.pool, ref.ID)
 
 	for range 2 {
@@ -190,29 +190,29 @@ func TestAttachmentSharedTwiceAddsOneTurnAndOneRound(t *testing.T) {
 
 func TestRoundsPastTheAllowanceAreDelayedAndTheirTurnsStored(t *testing.T) {
 	f := newFixture(t, 30)
-	ref := f.create(f.newCreation())
+	ref := f.createHuddle(f.newCreation())
 
 	for range 100 {
-		f.say(ref)
+		f.createUserTurn(ref)
 	}
 
 	require.Len(t, f.listTurns(ref), 101)
-	require.Equal(t, 2*time.Second, live.GetRoundDelay(f.get(ref), f.clock.Now()))
-	f.join(ref)
-	f.advance(2 * time.Second)
+	require.Equal(t, 2*time.Second, live.GetRoundDelay(f.getHuddle(ref), f.clock.Now()))
+	f.joinHuddle(ref)
+	f.advanceAndMeter(2 * time.Second)
 	f.waitForRound(ref)
 	require.Len(t, f.panel.requests.list(), 3)
 }
 
 func TestPausingDoesNotRenewTheAllowanceOfRounds(t *testing.T) {
 	f := newFixture(t, 30)
-	ref := f.create(f.newCreation())
+	ref := f.createHuddle(f.newCreation())
 	for range 40 {
-		f.say(ref)
+		f.createUserTurn(ref)
 	}
 
-	f.pause(ref)
-	f.advance(time.Hour)
+	f.pauseHuddle(ref)
+	f.advanceAndMeter(time.Hour)
 
-	require.Equal(t, 2*time.Second, live.GetRoundDelay(f.resume(ref, phone), f.clock.Now()))
+	require.Equal(t, 2*time.Second, live.GetRoundDelay(f.resumeHuddle(ref, phone), f.clock.Now()))
 }

@@ -62,7 +62,7 @@ func newFixture(t *testing.T) fixture {
 	return fixture{server, client, device, created, "/huddles/" + created.ID.String()}
 }
 
-func (f fixture) say(t *testing.T, text string) api.Turn {
+func (f fixture) createUserTurn(t *testing.T, text string) api.Turn {
 	t.Helper()
 	return testserver.Decode[api.Turn](t, f.client.Post(f.path+"/turns", api.TurnCreation{
 		ID: uuid.New(), Epoch: f.huddle.Epoch, Text: text, Source: api.TurnSourceVoice,

@@ -50,7 +50,7 @@ func TestSigningOutClosesOnlyThatSessionsSocket(t *testing.T) {
 	other.Post("/auth/sign-out", nil)
 
 	otherDevice.WaitUntilClosed()
-	f.device.WaitForRound(f.say(t, "Still here.").Sequence)
+	f.device.WaitForRound(f.createUserTurn(t, "Still here.").Sequence)
 }
 
 func TestDeletingTheAccountClosesItsSockets(t *testing.T) {
@@ -131,7 +131,7 @@ func TestUnparsablePacketsAffectNoOtherSocket(t *testing.T) {
 		device.Close()
 	}
 
-	f.device.WaitForRound(f.say(t, "Still here.").Sequence)
+	f.device.WaitForRound(f.createUserTurn(t, "Still here.").Sequence)
 }
 
 func TestOversizedMessageClosesTheSocket(t *testing.T) {
@@ -181,5 +181,5 @@ func TestLosingTheEventListenerClosesSocketsUntilItReconnects(t *testing.T) {
 	f.device.WaitUntilClosed()
 	f.device = socketclient.Reconnect(t, f.server.URL, f.client.Token)
 	f.device.Join(f.huddle)
-	f.device.WaitForRound(f.say(t, "Back again.").Sequence)
+	f.device.WaitForRound(f.createUserTurn(t, "Back again.").Sequence)
 }

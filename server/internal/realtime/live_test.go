@@ -18,7 +18,7 @@ func TestUserTurnIsAnsweredByARoundWithItsID(t *testing.T) {
 	f := newFixture(t)
 	f.device.WaitForRound(0)
 
-	question := f.say(t, "The rent is high.")
+	question := f.createUserTurn(t, "The rent is high.")
 
 	replies := f.device.WaitForRound(question.Sequence)
 	require.Contains(t, []int{2, 3}, len(replies))
@@ -34,7 +34,7 @@ func TestOnlyThePlayedPartOfAnInterruptedRoundIsStoredAndSentToTheModel(t *testi
 	require.Empty(t, f.device.Send("interruptTurn", socketclient.NewPlaybackEvent(f.huddle, first, 1)))
 	stored := testserver.Decode[api.TurnPage](t, f.client.Get(f.path+"/turns")).Turns
 	promptCount := len(f.server.Model.GetPrompts())
-	f.device.WaitForRound(f.say(t, "Wait, no.").Sequence)
+	f.device.WaitForRound(f.createUserTurn(t, "Wait, no.").Sequence)
 
 	require.Len(t, stored, 2)
 	require.Equal(t, first.Segments[:1], stored[1].Segments)
@@ -78,7 +78,7 @@ func TestPreviousDeviceIsToldOfAHandoff(t *testing.T) {
 func TestOtherDeviceGetsSpeakerAndStatusButNoTurns(t *testing.T) {
 	f := newFixture(t)
 	observer := socketclient.Connect(t, f.server.URL, f.client.Token)
-	first := f.device.WaitForRound(f.say(t, "The rent is high.").Sequence)[0]
+	first := f.device.WaitForRound(f.createUserTurn(t, "The rent is high.").Sequence)[0]
 
 	f.device.Play(f.huddle, first, 1)
 	f.client.Patch(f.path, api.HuddleUpdate{Title: "Bakery"})
@@ -117,7 +117,7 @@ func TestModelFailurePausesTheHuddleAndRefundsTheMinute(t *testing.T) {
 	f.server.Model.SetFailure(fmt.Errorf("status 429: %w", panel.ErrModelUnavailable))
 	t.Cleanup(func() { f.server.Model.SetFailure(nil) })
 
-	f.say(t, "The rent is high.")
+	f.createUserTurn(t, "The rent is high.")
 
 	require.Equal(t, api.PauseReasonPanelUnavailable, waitForPause(f.device).Reason)
 	credits := testserver.Decode[api.Credits](t, f.client.Get("/credits"))

@@ -16,7 +16,7 @@ func TestRoundsJobsAndEventsWorkAcrossTwoInstances(t *testing.T) {
 	c := newCluster(t)
 	s := c.startSession(c.startInstance(), c.startInstance())
 
-	replies := s.playRound(s.say().Sequence)
+	replies := s.playRound(s.createUserTurn().Sequence)
 	s.client.Post(s.path+"/end", nil)
 
 	socketclient.WaitFor(s.device, "credits", func(event api.CreditsEvent) bool { return event.Balance < initialBalance })
@@ -34,7 +34,7 @@ func TestHandoffWorksAcrossTwoInstances(t *testing.T) {
 	s.huddle = testserver.Decode[api.Huddle](t, s.client.Post(s.path+"/resume", api.ResumeRequest{ClientID: "browser"}))
 	s.device = socketclient.Connect(t, second.URL, s.token)
 	s.device.Join(s.huddle)
-	question := s.say()
+	question := s.createUserTurn()
 	s.playRound(question.Sequence)
 
 	socketclient.WaitFor(phone, "paused", func(event api.PausedEvent) bool { return event.Reason == api.PauseReasonOtherDevice })

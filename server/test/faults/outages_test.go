@@ -87,7 +87,7 @@ func TestModelThatAnswers429ToEveryRetryPausesTheHuddleAndRefundsTheMinute(t *te
 	c, s := newSingleInstanceSession(t)
 
 	c.provider.SetControls(provider.Controls{ChatStatus: http.StatusTooManyRequests})
-	s.say()
+	s.createUserTurn()
 
 	s.requirePausedAndRefunded()
 }
@@ -96,7 +96,7 @@ func TestTurnThatAStoppedModelMissedIsAnsweredAfterTheResume(t *testing.T) {
 	c, s := newSingleInstanceSession(t)
 
 	c.panelModel.stop()
-	question := s.say()
+	question := s.createUserTurn()
 	s.requirePausedAndRefunded()
 	c.panelModel.start()
 	s.huddle = testserver.Decode[api.Huddle](t, s.client.Post(s.path+"/resume", api.ResumeRequest{ClientID: *s.huddle.ClientID}))
@@ -117,14 +117,14 @@ func TestChunkThatAStoppedTranscriberMissedIsTranscribedLater(t *testing.T) {
 	require.Equal(t, http.StatusAccepted, uploadChunk().Status)
 	c.transcriber.start()
 
-	require.Equal(t, provider.DefaultTranscript, testserver.Decode[api.Transcription](t, s.retry(uploadChunk)).Text)
+	require.Equal(t, provider.DefaultTranscript, testserver.Decode[api.Transcription](t, s.retryRequest(uploadChunk)).Text)
 }
 
 func TestHuddleGoesOnAsTextWhileTheVoiceIsStopped(t *testing.T) {
 	c, s := newSingleInstanceSession(t)
 
 	c.voiceSynth.stop()
-	replies := s.playRound(s.say().Sequence)
+	replies := s.playRound(s.createUserTurn().Sequence)
 	require.Equal(t, api.ErrorCodeSpeechUnavailable, s.client.Get(*replies[0].AudioURL).GetCode())
 	c.voiceSynth.start()
 
@@ -140,7 +140,7 @@ func TestHuddleGoesOnWithVoicesWhileStorageIsFull(t *testing.T) {
 	instance := c.startInstance(withFullStorage...)
 	s := c.startSession(instance, instance)
 
-	replies := s.playRound(s.say().Sequence)
+	replies := s.playRound(s.createUserTurn().Sequence)
 
 	require.Equal(t, http.StatusOK, s.client.Get(*replies[0].AudioURL).Status)
 	require.Empty(t, c.listStoredFiles())

@@ -55,7 +55,7 @@ func (s *session) reconnect(instance *deployment.Instance, position *api.Playbac
 	s.t.Helper()
 	s.client = testserver.NewClient(s.t, instance.URL, s.token)
 	s.device = socketclient.Reconnect(s.t, instance.URL, s.token)
-	s.huddle = testserver.Decode[api.Huddle](s.t, s.retry(func() testserver.Response {
+	s.huddle = testserver.Decode[api.Huddle](s.t, s.retryRequest(func() testserver.Response {
 		return s.client.Post(s.path+"/resume", api.ResumeRequest{
 			ClientID: *s.huddle.ClientID, ExpectedEpoch: &s.huddle.Epoch, PlaybackPosition: position,
 		})
@@ -63,8 +63,8 @@ func (s *session) reconnect(instance *deployment.Instance, position *api.Playbac
 	s.device.Join(s.huddle)
 }
 
-// retry repeats a request until it has a result.
-func (s *session) retry(send func() testserver.Response) (response testserver.Response) {
+// retryRequest repeats a request until it has a result.
+func (s *session) retryRequest(send func() testserver.Response) (response testserver.Response) {
 	s.t.Helper()
 	require.Eventually(s.t, func() bool {
 		response = send()
@@ -77,7 +77,7 @@ func (s *session) newTurn() api.TurnCreation {
 	return api.TurnCreation{ID: uuid.New(), Epoch: s.huddle.Epoch, Text: "The rent is high.", Source: api.TurnSourceVoice}
 }
 
-func (s *session) say() api.Turn {
+func (s *session) createUserTurn() api.Turn {
 	s.t.Helper()
 	return testserver.Decode[api.Turn](s.t, s.client.Post(s.path+"/turns", s.newTurn()))
 }
@@ -101,7 +101,7 @@ func (s *session) stallInMidTurn(c *cluster) (turn api.Turn, release func()) {
 		stream.SendContent(secondSentence[10:])
 		stream.Finish()
 	})
-	question := s.say()
+	question := s.createUserTurn()
 	return socketclient.WaitFor(s.device, "turn", func(turn api.Turn) bool {
 		return turn.RoundID == question.ID && len(turn.Segments) == 1
 	}), release
@@ -109,7 +109,7 @@ func (s *session) stallInMidTurn(c *cluster) (turn api.Turn, release func()) {
 
 func (s *session) getHuddle() api.Huddle {
 	s.t.Helper()
-	return testserver.Decode[api.Huddle](s.t, s.retry(func() testserver.Response { return s.client.Get(s.path) }))
+	return testserver.Decode[api.Huddle](s.t, s.retryRequest(func() testserver.Response { return s.client.Get(s.path) }))
 }
 
 func (s *session) getBalance() int {
