@@ -39,14 +39,14 @@ var BenchmarkOptions = Options{
 
 // Controls change a running Server. A status of zero means that the service works.
 type Controls struct {
-	ChatStatus          int `json:"chatStatus"`
-	TranscriptionStatus int `json:"transcriptionStatus"`
-	SpeechStatus        int `json:"speechStatus"`
+	ChatStatus          int
+	TranscriptionStatus int
+	SpeechStatus        int
 	// Transcript replaces DefaultTranscript.
-	Transcript string `json:"transcript"`
+	Transcript string
 }
 
-// Server serves /v1/chat/completions, /v1/audio/transcriptions and /v1/audio/speech, and takes Controls at PUT /controls.
+// Server serves /v1/chat/completions, /v1/audio/transcriptions and /v1/audio/speech.
 type Server struct {
 	*http.ServeMux
 	options Options
@@ -63,7 +63,6 @@ func New(options Options) *Server {
 	server.HandleFunc("POST /v1/chat/completions", server.handleChat)
 	server.HandleFunc("POST /v1/audio/transcriptions", server.handleTranscription)
 	server.HandleFunc("POST /v1/audio/speech", server.handleSpeech)
-	server.HandleFunc("PUT /controls", server.handleControls)
 	return server
 }
 
@@ -90,16 +89,6 @@ func (s *Server) getControls() Controls {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	return s.controls
-}
-
-func (s *Server) handleControls(writer http.ResponseWriter, request *http.Request) {
-	var controls Controls
-	if err := json.NewDecoder(request.Body).Decode(&controls); err != nil {
-		writeError(writer, http.StatusBadRequest, err.Error())
-		return
-	}
-	s.SetControls(controls)
-	writer.WriteHeader(http.StatusNoContent)
 }
 
 func writeJSON(writer http.ResponseWriter, status int, body any) {
