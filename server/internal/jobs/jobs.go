@@ -29,6 +29,8 @@ const (
 	speechWorkerCount  = 8
 	jobTimeout         = 10 * time.Minute
 	rescueDelay        = jobTimeout + time.Minute
+	// onFailureAttemptCount attempts follow Handler.MaxAttempts, and call only OnFailure.
+	onFailureAttemptCount = 5
 	// River's default of 1 s would delay a job that is inserted just after another.
 	fetchPollInterval = 100 * time.Millisecond
 	fetchCooldown     = 10 * time.Millisecond
@@ -43,7 +45,8 @@ type Handler[T queue.Job] struct {
 	// RetryDelay is the time between attempts. If zero, attempt n is retried after n^4 seconds.
 	RetryDelay time.Duration
 	Run        func(ctx context.Context, job T) error
-	// OnFailure, if set, is called after the last attempt has failed.
+	// OnFailure, if set, is called after the last attempt has failed or was lost with its instance.
+	// It is retried if it fails, and requires MaxAttempts.
 	OnFailure func(ctx context.Context, job T) error
 }
 
@@ -86,7 +89,11 @@ func (h warningHandler) Enabled(ctx context.Context, level slog.Level) bool {
 // Register sets the handler for jobs of type T.
 func Register[T queue.Job](runner *Runner, handler Handler[T]) {
 	var job T
-	runner.insertOptions[job.Kind()] = &river.InsertOpts{Queue: handler.Queue, MaxAttempts: handler.MaxAttempts}
+	options := &river.InsertOpts{Queue: handler.Queue, MaxAttempts: handler.MaxAttempts}
+	if handler.OnFailure != nil {
+		options.MaxAttempts += onFailureAttemptCount
+	}
+	runner.insertOptions[job.Kind()] = options
 	river.AddWorker(runner.workers, &worker[T]{handler: handler})
 }
 
@@ -96,11 +103,20 @@ type worker[T queue.Job] struct {
 }
 
 func (w *worker[T]) Work(ctx context.Context, row *river.Job[T]) error {
-	err := w.handler.Run(ctx, row.Args)
-	if err == nil || row.Attempt < row.MaxAttempts || w.handler.OnFailure == nil {
-		return err
+	lastRunAttempt := row.MaxAttempts - onFailureAttemptCount
+	if w.handler.OnFailure == nil || row.Attempt < lastRunAttempt {
+		return w.handler.Run(ctx, row.Args)
 	}
-	return errors.Join(err, w.handler.OnFailure(context.WithoutCancel(ctx), row.Args))
+	runErr := errors.New("no attempt is left")
+	if row.Attempt == lastRunAttempt {
+		if runErr = w.handler.Run(ctx, row.Args); runErr == nil {
+			return nil
+		}
+	}
+	if err := w.handler.OnFailure(context.WithoutCancel(ctx), row.Args); err != nil {
+		return errors.Join(runErr, err)
+	}
+	return river.JobCancel(runErr)
 }
 
 func (w *worker[T]) NextRetry(row *river.Job[T]) time.Time {
