@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from './fakeServices';
 import { createEmail, createSignedInPhone, renderApp, setUpTestServer } from './renderApp';
@@ -43,4 +44,19 @@ test('a revoked token returns to Sign-in and leaves the keychain', async () => {
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   await waitFor(async () => expect(await services.credentials.loadToken()).toBeNull());
+});
+
+test('a sign-in after a revocation in the background counts as foreground', async () => {
+  const { services, token } = await createSignedInPhone(server);
+  renderApp(services);
+  await screen.findByText(EMPTY_STATE);
+  services.lifecycle.emit(false);
+  await server.request('POST', '/auth/sign-out', { token });
+  await screen.findByLabelText('Email address');
+  services.lifecycle.emit(true);
+
+  await signIn(createEmail());
+
+  await screen.findByText(EMPTY_STATE);
+  expect(focusManager.isFocused()).toBe(true);
 });

@@ -22,7 +22,14 @@ export function useConnection() {
   const queryClient = useQueryClient();
 
   useEffect(() => {
-    return lifecycle.subscribe(isInForeground => focusManager.setFocused(isInForeground));
+    const unsubscribe = lifecycle.subscribe(isInForeground =>
+      focusManager.setFocused(isInForeground)
+    );
+    return () => {
+      unsubscribe();
+      // Nothing reports the return to the foreground while the user is signed out.
+      focusManager.setFocused(undefined);
+    };
   }, [lifecycle]);
 
   useEffect(() => {
