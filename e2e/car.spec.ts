@@ -1,5 +1,6 @@
 import { getLaunchOptions } from './support/chromium';
 import { expect, test } from './support/fixtures';
+import { listHuddles } from './support/huddles';
 import { getHuddle, LONG_SEGMENT_MS, SILENCE_FILE, startHuddle, TOPIC } from './support/live';
 import { getButton } from './support/locators';
 
@@ -78,4 +79,16 @@ test('End stays in Car Audio, and offers the perspectives', async ({ page }) => 
   await getButton(page, 'Perspectives').click();
 
   await expect(page.getByRole('tab', { name: 'Perspectives' })).toBeVisible();
+});
+
+test('leaving a huddle that was started from Car Audio pauses it', async ({ account, page }) => {
+  await page.goto('/app/car');
+  await getButton(page, 'New Huddle').click();
+  await page.getByRole('textbox', { name: 'Topic' }).fill(TOPIC);
+  await getButton(page, 'Start').click();
+
+  await getButton(page, 'Pause and leave').click();
+
+  await expect.poll(() => listHuddles(account)).toMatchObject([{ status: 'paused' }]);
+  await expect(getButton(page, `Resume ${TOPIC}`)).toBeVisible();
 });

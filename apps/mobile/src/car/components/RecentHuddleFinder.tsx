@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getFailureCode } from '../../api/apiError';
@@ -44,7 +44,8 @@ export function RecentHuddleFinder({ onFound }: { onFound: (huddleId: string) =>
       action={{
         icon: 'plus',
         label: t('common.newHuddle'),
-        onPress: () => navigation.navigate('NewHuddle'),
+        // Car Audio below Live Huddle would keep the huddle running after "Pause and leave".
+        onPress: () => navigation.dispatch(StackActions.replace('NewHuddle')),
       }}
     />
   );
