@@ -12,20 +12,14 @@ export function useElapsedTime(): string {
   const timing = useLiveState(
     useShallow(({ phase, huddle, huddleReceivedAt }) => ({ phase, huddle, huddleReceivedAt }))
   );
-  const [lastTick, setLastTick] = useState({ seconds: 0 });
+  const [tickCount, setTickCount] = useState(0);
   const isRunning = timing.phase.name === 'active';
 
   useEffect(() => {
     if (!isRunning) return;
     const untilNextSecondMs = SECOND_MS - ((clock.now() - timing.huddleReceivedAt) % SECOND_MS);
-    return clock.schedule(
-      () => setLastTick({ seconds: getElapsedSeconds(timing, clock.now()) }),
-      untilNextSecondMs
-    );
-  }, [clock, isRunning, lastTick, timing]);
+    return clock.schedule(() => setTickCount(tickCount + 1), untilNextSecondMs);
+  }, [clock, isRunning, tickCount, timing]);
 
-  const seconds = getElapsedSeconds(timing, clock.now());
-  // Until the server confirms a pause, `secondsUsed` is as old as its last message.
-  const isAwaitingServer = !isRunning && timing.huddle?.status === 'active';
-  return formatElapsedTime(isAwaitingServer ? Math.max(seconds, lastTick.seconds) : seconds);
+  return formatElapsedTime(getElapsedSeconds(timing, clock.now()));
 }
