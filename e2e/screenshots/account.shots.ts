@@ -59,6 +59,22 @@ test('Devices', async ({ account: _account, page, server }) => {
   await page.goto('/app/settings/devices');
   await expect(page.getByText('This device')).toBeVisible();
   await capture(page, 'devices');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText('Offline', { exact: true }).last()).toBeVisible();
+  await capture(page, 'devices-offline');
+});
+
+test('Devices without data', async ({ account: _account, page, server }) => {
+  await server.setFaults([{ path: '^/me/devices$', status: 500 }]);
+  await page.goto('/app/settings/devices');
+  await expect(page.getByText('Couldn’t load your devices')).toBeVisible();
+  await capture(page, 'devices-error');
+
+  await server.setFaults([{ path: '^/me/devices$', hang: true }]);
+  await page.reload();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture(page, 'devices-loading');
 });
 
 test('What we store', async ({ account: _account, page }) => {

@@ -21,8 +21,13 @@ async function captureWithLandscape(page: Page, name: string) {
 }
 
 test('Car Audio without a huddle', async ({ account: _account, page, server }) => {
-  await server.setFaults([{ path: '^/huddles$', status: 500 }]);
+  await server.setFaults([{ path: '^/huddles$', hang: true }]);
   await page.goto('/app/car');
+  await expect(page.getByText('Finding your huddle')).toBeVisible();
+  await captureWithLandscape(page, 'car-loading');
+
+  await server.setFaults([{ path: '^/huddles$', status: 500 }]);
+  await page.reload();
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureWithLandscape(page, 'car-error');
 

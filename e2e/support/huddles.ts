@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import type { Huddle, HuddlePage } from '@quintet/contracts';
 import type { TestServer } from '../../test/testServer';
+import { addDraftFiles, createTextFile } from './attachments';
 import { expect, type Account } from './fixtures';
 import { getButton } from './locators';
 
@@ -22,11 +23,7 @@ export async function buyPack(page: Page, outcome: 'Pay' | 'Fail' | 'Cancel' = '
 }
 
 export async function attachNotes(page: Page) {
-  await getButton(page, 'Add an attachment').click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /^Files/ }).click();
-  const buffer = Buffer.from('Twelve of 400 users pay.');
-  await (await fileChooser).setFiles({ name: 'Notes.txt', mimeType: 'text/plain', buffer });
+  await addDraftFiles(page, createTextFile('Notes.txt'));
   await expect(getButton(page, 'Remove Notes.txt')).toBeVisible();
 }
 
