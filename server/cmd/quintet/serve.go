@@ -20,6 +20,7 @@ func runServe(ctx context.Context, args []string) error {
 	if err := errors.Join(rejectArguments(args), settingsErr, servicesErr); err != nil {
 		return err
 	}
+	tuneGarbageCollector()
 	pool, err := postgres.Connect(ctx, settings.Database.URL, settings.Database.MaxConnectionCount)
 	if err != nil {
 		return err
