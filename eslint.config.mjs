@@ -16,6 +16,10 @@ const FEATURES = {
   regex: '^\\.\\./(?!(api|services)(/|$))',
   message: 'api and services import no feature.',
 };
+const FEATURES_FROM_COMMON = {
+  regex: '/(attachments|auth|car|credits|huddles|live|settings|transcript|voice|whiteboard)/',
+  message: 'common imports no feature.',
+};
 const APPS = {
   group: ['@quintet/mobile', '@quintet/mobile/**'],
   message: 'Packages import no app.',
@@ -66,5 +70,9 @@ export default defineConfig(
   restrictImports(['apps/mobile/src/**'], [STAND_INS, NATIVE, SCREENS]),
   restrictImports(['apps/mobile/src/navigation/**'], [STAND_INS, NATIVE]),
   restrictImports(['apps/mobile/src/{api,services}/**'], [STAND_INS, FEATURES]),
+  restrictImports(
+    ['apps/mobile/src/common/**'],
+    [STAND_INS, NATIVE, SCREENS, FEATURES_FROM_COMMON]
+  ),
   restrictImports(['packages/*/src/**'], [STAND_INS, APPS])
 );
