@@ -77,7 +77,7 @@ export function NewHuddleScreen({ navigation, route: { params } }: ScreenProps<'
       footer={
         <>
           <DraftFailureBanner draft={attachments} />
-          {failureCode && failureCode !== 'out_of_credits' && (
+          {isOnline && failureCode && failureCode !== 'out_of_credits' && (
             <Banner tone="danger" message={t(`errors.${failureCode}`)} />
           )}
           <Button

@@ -29,5 +29,5 @@ export const errors = {
   unsupported_encoding: 'This text can’t be read. Save the file as UTF-8 and try again.',
   storage_full: 'Quintet can’t store files right now. Try again later.',
   unavailable: 'Quintet is unavailable right now. Try again in a moment.',
-  internal: 'Something went wrong on our side. Try again.',
+  internal: 'Something went wrong on our side.',
 } as const satisfies Record<FailureCode, string>;
