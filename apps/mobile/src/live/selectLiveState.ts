@@ -26,7 +26,8 @@ function getAdvisorId(turn: Turn | undefined): AdvisorId | null {
 function selectActivity({ connection, input, outbox, playback }: SessionParts): Activity {
   if (connection.phase.name !== 'active') return { name: 'waiting' };
   const { round, turns, startedSegmentCount } = playback.queue;
-  if (round && !input.isHoldingPlayback) {
+  // Without a connection no further segment starts, so the round is at a standstill.
+  if (round && connection.phase.isConnected && !input.isHoldingPlayback) {
     const advisorId = getAdvisorId(turns[0]);
     if (!advisorId || startedSegmentCount === 0) return { name: 'thinking', advisorId };
     return { name: 'speaking', advisorId, nextAdvisorId: getAdvisorId(turns[1]) };

@@ -33,6 +33,14 @@ describe('a lost connection', () => {
     );
   });
 
+  test('in mid-round shows no advisor as speaking', async () => {
+    const device = await startPlaying();
+
+    await device.disconnect();
+
+    expect(device.state.activity.name).not.toBe('speaking');
+  });
+
   test('that the server paused for is resumed without a touch', async () => {
     const device = await startListening();
     await stayOfflineUntilPaused(device);
