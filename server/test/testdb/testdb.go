@@ -61,16 +61,24 @@ func Create(ctx context.Context) (databaseURL string, drop func() error, err err
 	}
 	address.Path = "/" + name
 	return address.String(), func() error {
-		return execute(context.WithoutCancel(ctx), maintenanceURL, "DROP DATABASE "+name+" WITH (FORCE)")
+		// WITH (FORCE) would fail for an ordinary role whenever autovacuum is in the database.
+		return execute(context.WithoutCancel(ctx), maintenanceURL,
+			"ALTER DATABASE "+name+" ALLOW_CONNECTIONS false",
+			"SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE usename = current_user AND datname = '"+name+"'",
+			"DROP DATABASE "+name)
 	}, nil
 }
 
-func execute(ctx context.Context, databaseURL, statement string) error {
+func execute(ctx context.Context, databaseURL string, statements ...string) error {
 	connection, err := pgx.Connect(ctx, databaseURL)
 	if err != nil {
 		return fmt.Errorf("connect to DATABASE_URL: %w", err)
 	}
 	defer connection.Close(ctx)
-	_, err = connection.Exec(ctx, statement)
-	return err
+	for _, statement := range statements {
+		if _, err := connection.Exec(ctx, statement); err != nil {
+			return err
+		}
+	}
+	return nil
 }
