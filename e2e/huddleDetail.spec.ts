@@ -219,3 +219,18 @@ test('offline after a reload, an opened transcript stays', async ({ huddle, page
   await expect(getTurns(page).first()).toHaveText(TOPIC);
   await expect(getButton(page, 'Resume')).toBeDisabled();
 });
+
+test('the perspectives open when the end is learned after the screen has opened', async ({
+  account,
+  page,
+  server,
+}) => {
+  await account.buyCredits();
+  const huddle = await seedHuddle(server, account.token, { title: 'Pricing', status: 'paused' });
+  await page.goto(`/app/huddles/${huddle.id}`);
+  await expect(getTurns(page).first()).toBeVisible();
+
+  await account.request('POST', `/huddles/${huddle.id}/end`, {});
+
+  await expect(getSummaries(page)).toHaveCount(5);
+});

@@ -49,7 +49,9 @@ export function HuddleSections({ huddle, transcript, onHeadingHiddenChange }: Hu
   const scroll = useHeadingScroll(onHeadingHiddenChange);
   const fileCount = useAttachments(huddle.id).data?.length;
   const hasEnded = huddle.status === 'ended' || huddle.summaryStatus !== 'none';
-  const [tab, setTab] = useState<Tab>(hasEnded ? 'perspectives' : 'transcript');
+  const [chosenTab, setChosenTab] = useState<Tab | null>(null);
+  // Derived, because right after End the cached huddle may still be active.
+  const tab = chosenTab ?? (hasEnded ? 'perspectives' : 'transcript');
   const [view, setView] = useState<TranscriptView>({ name: 'all' });
   const replay = useTurnReplay(tab === 'transcript');
   const { rows, linkedRow, hasEarlierRows } = useMemo(
@@ -59,7 +61,7 @@ export function HuddleSections({ huddle, transcript, onHeadingHiddenChange }: Hu
   const speaker = view.name === 'speaker' ? view.speaker : null;
 
   function showTab(nextTab: Tab, nextView: TranscriptView = { name: 'all' }) {
-    setTab(nextTab);
+    setChosenTab(nextTab);
     setView(nextView);
     list.current?.getScrollResponder()?.scrollTo({ y: scroll.getContentStart(), animated: false });
   }
